@@ -1,0 +1,22 @@
+@font-face {
+  font-family: Ionicons;
+  src: url('../node_modules/@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
+}
+
+html {
+  color-scheme: light dark;
+  background: light-dark(#faf5ea, #101613);
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
