@@ -1,0 +1,53 @@
+import { formatISO } from 'date-fns/formatISO';
+
+/**
+ * A date with no time and no zone, as `YYYY-MM-DD`. Days compare as strings.
+ * Arithmetic goes through UTC, where every day has 24 hours.
+ */
+export type CalendarDay = string & { readonly brand: 'CalendarDay' };
+
+const DAY_MS = 86_400_000;
+
+/** The date that the phone's calendar shows at this instant. */
+export const dayOf = (instant: Date) =>
+  formatISO(instant, { representation: 'date' }) as CalendarDay;
+
+/** An instant, with the local time and date at which it happened. */
+export const stampOf = (instant: Date) => ({
+  date: dayOf(instant),
+  startedAt: formatISO(instant),
+});
+
+export type Stamp = ReturnType<typeof stampOf>;
+
+export const utcMidnight = (day: CalendarDay) =>
+  Date.UTC(+day.slice(0, 4), +day.slice(5, 7) - 1, +day.slice(8, 10));
+
+const fromUtc = (ms: number) =>
+  new Date(ms).toISOString().slice(0, 10) as CalendarDay;
+
+export const addDays = (day: CalendarDay, days: number) =>
+  fromUtc(utcMidnight(day) + days * DAY_MS);
+
+export const daysBetween = (from: CalendarDay, to: CalendarDay) =>
+  (utcMidnight(to) - utcMidnight(from)) / DAY_MS;
+
+/** The first of the month that lies `months` after this day's month. */
+export const monthStart = (day: CalendarDay, months = 0) =>
+  fromUtc(Date.UTC(+day.slice(0, 4), +day.slice(5, 7) - 1 + months, 1));
+
+/** Whole weeks that cover a month. `firstWeekday` is 0 for Sunday. */
+export function weeksOfMonth(month: CalendarDay, firstWeekday: number) {
+  const first = monthStart(month);
+  const lead =
+    (new Date(utcMidnight(first)).getUTCDay() - firstWeekday + 7) % 7;
+  const length = Math.ceil(
+    (lead + daysBetween(first, monthStart(first, 1))) / 7,
+  );
+  return Array.from({ length }, (_, week) =>
+    weekFrom(addDays(first, week * 7 - lead)),
+  );
+}
+
+export const weekFrom = (first: CalendarDay) =>
+  Array.from({ length: 7 }, (_, index) => addDays(first, index));

@@ -1,0 +1,45 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+
+export const NAME_LIMIT = 30;
+export const NOTE_LIMIT = 500;
+
+// The longest emoji takes 15 code units. A letter under a heap of accents is
+// one character of any size, so size is bounded too, which keeps rows small.
+const MOST_UNITS_PER_CHARACTER = 16;
+
+/** Why this text is too long, counting characters as people see them. */
+export function lengthProblem(text: string, limit: number) {
+  if (text.length > limit * MOST_UNITS_PER_CHARACTER) {
+    return `This is far too long. The limit is ${limit} characters.`;
+  }
+  const over = countGraphemes(text) - limit;
+  return over > 0
+    ? `This is ${countOf(over, 'character')} too long. The limit is ${limit}.`
+    : undefined;
+}
+
+const ONLY_INVISIBLE = /^[\s\u200b-\u200f\u2060-\u2069]*$/;
+
+export const tidyName = (typed: string) =>
+  ONLY_INVISIBLE.test(typed) ? '' : typed.trim().replace(/\s+/g, ' ');
+
+export const nameProblem = (typed: string) =>
+  lengthProblem(tidyName(typed), NAME_LIMIT);
+
+export const noteProblem = (typed: string) =>
+  lengthProblem(typed.trim(), NOTE_LIMIT);
+
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\u202a-\u202e\ufb1d-\ufdff\ufe70-\ufefc]/;
+
+/** Fills in `{dog}`, and `{Dog}` where it opens a sentence. */
+export function withDogName(text: string, name: string) {
+  // Unless isolated, a right-to-left name turns the English around it.
+  const shown = RIGHT_TO_LEFT.test(name) ? `\u2068${name}\u2069` : name;
+  return text.replace(
+    /\{[dD]og\}/g,
+    token => shown || (token === '{Dog}' ? 'Your dog' : 'your dog'),
+  );
+}
+
+export const countOf = (count: number, noun: string) =>
+  `${count} ${noun}${count === 1 ? '' : 's'}`;
