@@ -1,0 +1,11 @@
+import { trigger } from 'react-native-haptic-feedback';
+
+const PATTERNS = {
+  tap: 'impactMedium',
+  done: 'notificationSuccess',
+} as const;
+
+export type Haptic = keyof typeof PATTERNS;
+
+export const vibrate = (haptic: Haptic) =>
+  trigger(PATTERNS[haptic], { enableVibrateFallback: true });

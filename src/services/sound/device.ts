@@ -1,0 +1,31 @@
+import { type AudioContext, AudioManager } from 'react-native-audio-api';
+
+/** Plays through the silent switch, and beside the owner's music. */
+export function configureSession() {
+  AudioManager.setAudioSessionOptions({
+    iosCategory: 'playback',
+    iosMode: 'default',
+    iosOptions: ['mixWithOthers'],
+  });
+}
+
+/** Reports a call, an alarm, or headphones coming or going. */
+export function watchInterruptions(_: AudioContext, interrupted: () => void) {
+  AudioManager.addSystemEventListener('interruption', ({ type }) => {
+    if (type === 'began') {
+      interrupted();
+    }
+  });
+  AudioManager.addSystemEventListener('routeChange', ({ reason }) => {
+    if (reason === 'NewDeviceAvailable' || reason === 'OldDeviceUnavailable') {
+      interrupted();
+    }
+  });
+}
+
+/** Calls are reported only while this is on. On Android it ducks other audio. */
+export function setAudioFocus(held: boolean) {
+  AudioManager.observeAudioInterruptions(held && 'gainTransientMayDuck');
+}
+
+export const outputRate = () => AudioManager.getDevicePreferredSampleRate();

@@ -1,0 +1,20 @@
+import type { AudioContext } from 'react-native-audio-api';
+
+// A browser has no audio session or focus, and does not tell its output rate.
+export function configureSession() {}
+export function setAudioFocus() {}
+export const outputRate = () => Infinity;
+
+export function watchInterruptions(
+  wrapper: AudioContext,
+  interrupted: () => void,
+) {
+  const { context } = wrapper as unknown as { context: BaseAudioContext };
+  context.addEventListener('statechange', () => {
+    if (context.state !== 'running') {
+      interrupted();
+    }
+  });
+  // A window that loses focus never hears that a held key was let go.
+  window.addEventListener('blur', interrupted);
+}

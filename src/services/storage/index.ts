@@ -1,0 +1,1 @@
+export { database as storageDevice, type StorageDevice } from './database';
