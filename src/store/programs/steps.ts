@@ -1,0 +1,37 @@
+import type { SetStep, Step } from './types';
+
+export const coach = (title: string, text: string): Step => ({
+  kind: 'coach',
+  title,
+  text,
+});
+
+export const pause = (pauseSec: number, text: string): Step => ({
+  kind: 'pause',
+  title: 'Take a break',
+  text,
+  pauseSec,
+});
+
+const set =
+  (kind: SetStep['kind']) =>
+  (targetReps: number, title: string, text: string): Step => ({
+    kind,
+    title,
+    text,
+    targetReps,
+  });
+
+export const reps = set('reps');
+export const whistles = set('whistle');
+export const clicks = set('clicker');
+
+/** A pad to try the sound on, which counts no reps. */
+export const soundCheck = (
+  kind: 'whistle' | 'clicker',
+  text: string,
+): Step => ({
+  kind,
+  title: 'Sound check',
+  text,
+});

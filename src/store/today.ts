@@ -1,0 +1,38 @@
+import {
+  createSlice,
+  type Dispatch,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import { startOfTomorrow } from 'date-fns/startOfTomorrow';
+import { onAppReturn } from '../services/appState';
+import { type CalendarDay, dayOf } from '../utils/calendarDay';
+
+export const todaySlice = createSlice({
+  name: 'today',
+  initialState: () => dayOf(new Date()),
+  reducers: {
+    calendarRead: (_, { payload }: PayloadAction<CalendarDay>) => payload,
+  },
+});
+
+export const { calendarRead } = todaySlice.actions;
+
+/** A change of clock or zone raises no event, so look at least this often. */
+const LONGEST_WAIT_MS = 60_000;
+
+/** Keeps `today` live until the returned function is called. */
+export function followCalendar(dispatch: Dispatch) {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const read = () => {
+    clearTimeout(timer);
+    const untilMidnight = startOfTomorrow().getTime() - Date.now();
+    timer = setTimeout(read, Math.min(untilMidnight, LONGEST_WAIT_MS));
+    dispatch(calendarRead(dayOf(new Date())));
+  };
+  read();
+  const unsubscribe = onAppReturn(read);
+  return () => {
+    clearTimeout(timer);
+    unsubscribe();
+  };
+}

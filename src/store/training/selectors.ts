@@ -1,0 +1,56 @@
+import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
+import type { Log } from '../schema';
+import type { State } from '../store';
+import { allProgress, homeOffer } from './progress';
+import { streakOf } from './streak';
+
+// The default cache keeps a result for every date that it has ever seen.
+const createSelector = createSelectorCreator({
+  memoize: lruMemoize,
+  argsMemoize: lruMemoize,
+});
+
+export const selectToday = (state: State) => state.today;
+
+export const selectLogs = createSelector(
+  [(state: State) => state.training.pages],
+  pages => ([] as Log[]).concat(...pages.map(page => page.logs)),
+);
+
+const selectProgramLogs = createSelector([selectLogs], logs =>
+  logs.filter(log => log.kind === 'program'),
+);
+
+const daysOf = (logs: Log[]) => new Set(logs.map(log => log.date));
+
+export const selectTrainedDays = createSelector([selectProgramLogs], daysOf);
+
+export const selectClickerDays = createSelector([selectLogs], logs =>
+  daysOf(logs.filter(log => log.kind === 'free')),
+);
+
+export const selectStreak = createSelector(
+  [selectTrainedDays, selectToday],
+  streakOf,
+);
+
+export const selectProgress = createSelector(
+  [selectProgramLogs, (state: State) => state.training.rounds, selectToday],
+  allProgress,
+);
+
+export const selectHomeOffer = createSelector(
+  [selectProgramLogs, selectProgress],
+  homeOffer,
+);
+
+function newestFirst(a: Log, b: Log) {
+  if (a.date !== b.date) {
+    return a.date < b.date ? 1 : -1;
+  }
+  return Date.parse(b.startedAt) - Date.parse(a.startedAt);
+}
+
+export const selectHistory = createSelector([selectLogs], logs =>
+  [...logs].reverse().sort(newestFirst),
+);

@@ -1,0 +1,31 @@
+import {
+  addDays,
+  type CalendarDay,
+  daysBetween,
+} from '../../utils/calendarDay';
+
+/**
+ * The latest date that a true log can have: tomorrow, after a flight west.
+ * Anything later came from a wrong clock.
+ */
+export const latestCredibleDay = (today: CalendarDay) => addDays(today, 1);
+
+export function streakOf(
+  trainedDays: ReadonlySet<CalendarDay>,
+  today: CalendarDay,
+) {
+  const latest = latestCredibleDay(today);
+  let run = 0;
+  let best = 0;
+  let last: CalendarDay | undefined;
+  for (const day of [...trainedDays].filter(each => each <= latest).sort()) {
+    run = last && daysBetween(last, day) === 1 ? run + 1 : 1;
+    best = Math.max(best, run);
+    last = day;
+  }
+  return {
+    current: last && daysBetween(last, today) <= 1 ? run : 0,
+    best,
+    trainedToday: trainedDays.has(today),
+  };
+}
