@@ -1,0 +1,65 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useAppSelector } from '../store/hooks';
+import { HistoryScreen } from '../views/history/HistoryScreen';
+import { OnboardingScreen } from '../views/onboarding/OnboardingScreen';
+import { ProgramScreen } from '../views/programs/ProgramScreen';
+import { SessionScreen } from '../views/session/SessionScreen';
+import { SettingsScreen } from '../views/settings/SettingsScreen';
+import { useColors, useIsDark } from '../views/theme';
+import type { StackRoutes } from './routes';
+import { Tabs } from './Tabs';
+
+const Stack = createStackNavigator<StackRoutes>();
+
+function useNavigationTheme() {
+  const { green, ground, card, text, line, amber } = useColors();
+  return {
+    ...DefaultTheme,
+    dark: useIsDark(),
+    colors: {
+      primary: green,
+      background: ground,
+      card,
+      text,
+      border: line,
+      notification: amber,
+    },
+  };
+}
+
+export function Navigation() {
+  const onboarded = useAppSelector(state => state.settings.onboarded);
+  const still = useReducedMotion();
+  return (
+    <NavigationContainer
+      theme={useNavigationTheme()}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          cardStyle: styles.card,
+          ...(still && { animation: 'none' }),
+        }}
+      >
+        {onboarded ? (
+          <>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen name="Program" component={ProgramScreen} />
+            <Stack.Screen name="Session" component={SessionScreen} />
+            <Stack.Screen name="History" component={HistoryScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+// Without this, a browser lets a card grow past the window instead of scrolling.
+const styles = StyleSheet.create({ card: { flex: 1 } });

@@ -1,0 +1,72 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { StyleSheet } from 'react-native';
+import { keepAwake } from '../../services/keepAwake';
+import { clicked, logClicks, resetCounter } from '../../store/clicker';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { countOf } from '../../utils/text';
+import { Button } from '../components/Button';
+import { Header } from '../components/Header';
+import { Icon } from '../components/Icon';
+import { Column } from '../components/Layout';
+import { MutedNotice } from '../components/Notice';
+import { Pad } from '../components/Pad';
+import { Screen } from '../components/Screen';
+import { Text } from '../components/Text';
+import { useHaptics } from '../hooks/useHaptics';
+import { useSound } from '../hooks/useSound';
+import { space } from '../theme';
+
+export function ClickerScreen() {
+  const dispatch = useAppDispatch();
+  const sound = useSound();
+  const vibrate = useHaptics();
+  const count = useAppSelector(state => state.clicker.count);
+
+  useFocusEffect(keepAwake);
+  useFocusEffect(useCallback(() => () => dispatch(logClicks()), [dispatch]));
+
+  function click() {
+    sound.click();
+    vibrate('tap');
+    dispatch(clicked(Date.now()));
+  }
+
+  return (
+    <Screen
+      inTab
+      header={
+        <Header title="Clicker">
+          <Button
+            preset="quiet"
+            label="Reset"
+            onPress={() => dispatch(resetCounter())}
+          />
+        </Header>
+      }
+    >
+      <Column fill gap="s" style={styles.body}>
+        <MutedNotice />
+        <Pad
+          label={`Click. ${countOf(count, 'click')} so far`}
+          onDown={click}
+          style={styles.pad}
+        >
+          <Icon name="clicker" color="onGreen" size={72} />
+          <Text testID="click-count" variant="figure" color="onGreen">
+            {count}
+          </Text>
+          <Text variant="label" color="onGreen" center>
+            Tap anywhere to click, then feed
+          </Text>
+        </Pad>
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The gap above the pad keeps a blind tap away from Reset.
+  body: { padding: space.m, paddingTop: space.xl },
+  pad: { flex: 1 },
+});

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '../theme';
+import { IconButton } from './Button';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+/** A tab's title, with its actions as children. */
+export function Header({
+  title,
+  children,
+}: {
+  title: string;
+  children?: ReactNode;
+}) {
+  return (
+    <Row gap="xs" style={[styles.header, styles.inset]}>
+      <Text role="heading" variant="title" style={styles.title}>
+        {title}
+      </Text>
+      {children}
+    </Row>
+  );
+}
+
+/** The title of a screen that lies above the tabs. */
+export function BackHeader({ title }: { title: string }) {
+  const navigation = useNavigation();
+  return (
+    <Row gap="xs" style={styles.header}>
+      <IconButton
+        label="Back"
+        icon="arrow-back"
+        onPress={() => navigation.goBack()}
+      />
+      <Text role="heading" variant="heading" style={styles.title}>
+        {title}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 60, paddingHorizontal: space.s, paddingTop: space.xs },
+  inset: { paddingLeft: space.l },
+  title: { flex: 1 },
+});

@@ -1,0 +1,67 @@
+import { type ComponentRef, useEffect, useRef } from 'react';
+import {
+  Keyboard,
+  ScrollView,
+  type ScrollViewProps,
+  StyleSheet,
+  TextInput,
+  View,
+} from 'react-native';
+import { space } from '../theme';
+
+/** Room above a focused field for its label. */
+const LABEL_ROOM = 48;
+
+/** A screen's body. It scrolls, and keeps the focused field above the keyboard. */
+export function Scroll({
+  center,
+  children,
+  ...rest
+}: ScrollViewProps & { center?: boolean }) {
+  const scroll = useRef<ComponentRef<typeof ScrollView>>(null);
+  const content = useRef<ComponentRef<typeof View>>(null);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      if (content.current) {
+        TextInput.State.currentlyFocusedInput()?.measureLayout(
+          content.current,
+          (_, top) =>
+            scroll.current?.scrollTo({ y: Math.max(0, top - LABEL_ROOM) }),
+          // The field is on another screen.
+          () => {},
+        );
+      }
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <ScrollView
+      ref={scroll}
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.grow}
+      {...rest}
+    >
+      <View
+        ref={content}
+        collapsable={false}
+        style={[styles.grow, styles.content, center && styles.center]}
+      >
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+  content: {
+    gap: space.l,
+    paddingHorizontal: space.l,
+    paddingTop: space.s,
+    paddingBottom: space.l,
+  },
+  center: { justifyContent: 'center' },
+});

@@ -1,0 +1,48 @@
+import { TextInput, type TextInputProps } from 'react-native';
+import { radius, space, themedStyles, TOUCH_TARGET, useColors } from '../theme';
+import { Column } from './Layout';
+import { Text, useTypeStyle } from './Text';
+
+type Props = TextInputProps & { label: string; problem?: string };
+
+export function TextField({ label, problem, ...rest }: Props) {
+  const styles = useStyles();
+  return (
+    <Column gap="xs">
+      <Text variant="label" aria-hidden>
+        {label}
+      </Text>
+      <TextInput
+        aria-label={label}
+        allowFontScaling={false}
+        placeholderTextColor={useColors().muted}
+        style={[
+          styles.input,
+          { fontSize: useTypeStyle('body').fontSize },
+          rest.multiline && styles.multiline,
+          problem !== undefined && styles.refused,
+        ]}
+        {...rest}
+      />
+      {problem && (
+        <Text role="alert" aria-live="polite" variant="small" color="danger">
+          {problem}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  input: {
+    minHeight: TOUCH_TARGET,
+    padding: space.m,
+    borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+    color: colors.text,
+  },
+  multiline: { height: 112, textAlignVertical: 'top' },
+  refused: { borderColor: colors.danger },
+}));

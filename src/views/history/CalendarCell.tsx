@@ -1,0 +1,72 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import type { CalendarDay } from '../../utils/calendarDay';
+import { fullDate } from '../../utils/dateText';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { radius, themedStyles } from '../theme';
+import { DayMark } from './DayMark';
+
+const CELL_SIZE = 44;
+
+type Props = {
+  day: CalendarDay;
+  trained: boolean;
+  clicked: boolean;
+  today: boolean;
+  chosen: boolean;
+  onPress: (day: CalendarDay) => void;
+};
+
+export const CalendarCell = memo(function Cell({
+  day,
+  trained,
+  clicked,
+  today,
+  chosen,
+  onPress,
+}: Props) {
+  const styles = useStyles();
+  const ink = chosen ? 'onGreen' : undefined;
+  const label = [
+    fullDate(day),
+    today && 'today',
+    trained && 'trained',
+    clicked && 'free clicker',
+    chosen && 'selected',
+  ];
+  return (
+    <Touchable
+      label={label.filter(Boolean).join(', ')}
+      onPress={() => onPress(day)}
+      style={[
+        styles.cell,
+        trained && styles.trained,
+        today && styles.today,
+        chosen && styles.chosen,
+      ]}
+    >
+      <Text variant="label" color={ink}>
+        {Number(day.slice(8))}
+      </Text>
+      <View style={styles.marks}>
+        {trained && <DayMark kind="program" color={ink} />}
+        {clicked && <DayMark kind="free" color={ink} />}
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = themedStyles(colors => ({
+  cell: {
+    minWidth: CELL_SIZE,
+    alignItems: 'center',
+    borderRadius: radius.field,
+    borderWidth: 2,
+    borderColor: colors.ground,
+  },
+  trained: { backgroundColor: colors.greenSoft },
+  today: { borderColor: colors.green },
+  chosen: { backgroundColor: colors.green },
+  marks: { flexDirection: 'row', alignItems: 'center', height: 16 },
+}));

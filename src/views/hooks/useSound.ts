@@ -1,0 +1,23 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useSyncExternalStore } from 'react';
+import { soundEngine } from '../../services/sound';
+import { useAppSelector } from '../../store/hooks';
+
+/** The engine for one screen: ready when it opens, and silent when it is left. */
+export function useSound() {
+  const engine = soundEngine();
+  const cap = useAppSelector(state => state.settings.volumeCap);
+  useEffect(() => engine.setCap(cap), [engine, cap]);
+  useFocusEffect(
+    useCallback(() => {
+      engine.wake();
+      return () => engine.stop();
+    }, [engine]),
+  );
+  return engine;
+}
+
+export function useIsSounding() {
+  const { subscribe, isSounding } = soundEngine();
+  return useSyncExternalStore(subscribe, isSounding);
+}

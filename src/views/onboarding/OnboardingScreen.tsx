@@ -1,0 +1,85 @@
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
+import { useAppDispatch } from '../../store/hooks';
+import { dogNamed, onboardingFinished } from '../../store/settings';
+import { nameProblem } from '../../utils/text';
+import { Button } from '../components/Button';
+import { DogNameField } from '../components/DogNameField';
+import { Message } from '../components/Message';
+import { ProgressBar } from '../components/ProgressBar';
+import { Screen } from '../components/Screen';
+import { Scroll } from '../components/Scroll';
+import { useRoom } from '../hooks/useRoom';
+import { space, themedStyles } from '../theme';
+import { ADVICE } from './advice';
+
+export function OnboardingScreen() {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const { short } = useRoom();
+  const carousel = useRef<CarouselRef>(null);
+  const [card, setCard] = useState(0);
+  const [name, setName] = useState('');
+  const onLastCard = card === ADVICE.length - 1;
+
+  function next() {
+    setCard(card + 1);
+    carousel.current?.scrollTo({ index: card + 1 });
+  }
+
+  function finish() {
+    if (!nameProblem(name)) {
+      dispatch(dogNamed(name));
+      dispatch(onboardingFinished());
+    }
+  }
+
+  return (
+    <Screen
+      header={
+        <View style={styles.progress}>
+          <ProgressBar
+            done={card + 1}
+            total={ADVICE.length}
+            label={`Card ${card + 1} of ${ADVICE.length}`}
+          />
+        </View>
+      }
+      footer={
+        <>
+          {onLastCard && (
+            <DogNameField
+              value={name}
+              onChangeText={setName}
+              onSubmitEditing={finish}
+            />
+          )}
+          <Button
+            label={onLastCard ? 'Get started' : 'Next'}
+            onPress={onLastCard ? finish : next}
+          />
+        </>
+      }
+    >
+      <Carousel
+        ref={carousel}
+        data={ADVICE}
+        loop={false}
+        style={styles.carousel}
+        onSnapToItem={setCard}
+        onConfigurePanGesture={pan => pan.activeOffsetX([-12, 12])}
+        renderItem={({ item, index }) => (
+          <Scroll center tabIndex={index === card ? 0 : -1}>
+            <Message size={short ? 140 : 240} {...item} />
+          </Scroll>
+        )}
+      />
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  progress: { padding: space.l },
+  carousel: { flex: 1 },
+}));

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { useAppSelector } from '../../store/hooks';
+import { contentOf, type Lesson } from '../../store/programs';
+import type { DayStatus } from '../../store/training/progress';
+import { selectToday } from '../../store/training/selectors';
+import type { CalendarDay } from '../../utils/calendarDay';
+import { Icon } from '../components/Icon';
+import { Card, Column, Row } from '../components/Layout';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { useDogText } from '../hooks/useDogText';
+import { whenItOpens } from './whenItOpens';
+
+const ICONS = {
+  done: 'checkmark-circle',
+  open: 'play-circle',
+  waiting: 'time-outline',
+  locked: 'lock-closed-outline',
+} as const;
+
+const statusText = (status: DayStatus, today: CalendarDay) =>
+  status.state === 'waiting'
+    ? `Opens ${whenItOpens(status.opensOn, today)}`
+    : { done: 'Done', open: 'Ready', locked: 'Locked' }[status.state];
+
+export function DayRow({
+  lesson,
+  status,
+}: {
+  lesson: Lesson;
+  status: DayStatus;
+}) {
+  const navigation = useNavigation();
+  const say = useDogText();
+  const { title, goal } = contentOf(lesson);
+  const standing = statusText(status, useAppSelector(selectToday));
+  const closed = status.state === 'locked' || status.state === 'waiting';
+  const ink = closed ? 'muted' : 'green';
+  return (
+    <Touchable
+      label={`Start day ${lesson.day}: ${title}. ${standing}. ${say(goal)}`}
+      disabled={closed}
+      onPress={() => navigation.navigate('Session', lesson)}
+    >
+      <Card color={status.state === 'open' ? 'greenSoft' : 'card'}>
+        <Row gap="m">
+          <Column fill>
+            <Text variant="caption" color={ink}>
+              Day {lesson.day} · {standing}
+            </Text>
+            <Text variant="label">{title}</Text>
+            <Text variant="small" color="muted">
+              {say(goal)}
+            </Text>
+          </Column>
+          <Icon
+            name={ICONS[status.state]}
+            color={ink}
+            size={closed ? 24 : 32}
+          />
+        </Row>
+      </Card>
+    </Touchable>
+  );
+}

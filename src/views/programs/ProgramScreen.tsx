@@ -1,0 +1,81 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { type ProgramId, PROGRAMS } from '../../store/programs';
+import { offerIn } from '../../store/training/progress';
+import { selectProgress } from '../../store/training/selectors';
+import { programReset } from '../../store/training/slice';
+import { Button } from '../components/Button';
+import { ConfirmDialog } from '../components/ConfirmDialog';
+import { BackHeader } from '../components/Header';
+import { Column, Row } from '../components/Layout';
+import { Notice } from '../components/Notice';
+import { Screen } from '../components/Screen';
+import { Scroll } from '../components/Scroll';
+import { Text } from '../components/Text';
+import { Drawing } from '../drawings/Drawing';
+import { useDogText } from '../hooks/useDogText';
+import { useRoom } from '../hooks/useRoom';
+import { DayRow } from './DayRow';
+import { DaysDone } from './DaysDone';
+import { TrainButton } from './TrainButton';
+
+export function ProgramScreen({
+  route,
+}: StaticScreenProps<{ programId: ProgramId }>) {
+  const { programId } = route.params;
+  const { title, summary, caution } = PROGRAMS[programId];
+  const dispatch = useAppDispatch();
+  const say = useDogText();
+  const { largeText } = useRoom();
+  const progress = useAppSelector(selectProgress)[programId];
+  const [asking, setAsking] = useState(false);
+
+  function reset() {
+    dispatch(programReset({ programId, round: progress.round }));
+    setAsking(false);
+  }
+
+  return (
+    <Screen
+      header={<BackHeader title={title} />}
+      footer={<TrainButton offer={offerIn(programId, progress)} />}
+    >
+      <Scroll>
+        <Row gap="l">
+          {!largeText && <Drawing scene={programId} size={96} />}
+          <Column fill gap="s">
+            <Text>{say(summary)}</Text>
+            <DaysDone done={progress.daysDone} />
+          </Column>
+        </Row>
+        <Notice icon="heart-outline">{say(caution)}</Notice>
+        <Column gap="s">
+          {progress.days.map((status, index) => (
+            <DayRow
+              key={index}
+              lesson={{ programId, day: index + 1 }}
+              status={status}
+            />
+          ))}
+        </Column>
+        {progress.daysDone > 0 && (
+          <Button
+            preset="quiet"
+            label="Reset program"
+            onPress={() => setAsking(true)}
+          />
+        )}
+      </Scroll>
+      {asking && (
+        <ConfirmDialog
+          title={`Reset ${title}?`}
+          message="You start again from day 1. Your history and your streak stay as they are."
+          confirmLabel="Reset"
+          onConfirm={reset}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </Screen>
+  );
+}

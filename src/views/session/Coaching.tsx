@@ -1,0 +1,54 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { type Lesson, PROGRAMS, type Step } from '../../store/programs';
+import { Column } from '../components/Layout';
+import { MutedNotice } from '../components/Notice';
+import { Scroll } from '../components/Scroll';
+import { Text } from '../components/Text';
+import { Drawing } from '../drawings/Drawing';
+import { useDogText } from '../hooks/useDogText';
+import { useRoom } from '../hooks/useRoom';
+
+export function Coaching({ lesson, step }: { lesson: Lesson; step: Step }) {
+  const say = useDogText();
+  const { short, largeText } = useRoom();
+  const title = say(step.title);
+  const text = say(step.text);
+
+  // A screen reader's focus stays on Next, so each step is read out.
+  useEffect(
+    () => AccessibilityInfo.announceForAccessibility(`${title}. ${text}`),
+    [title, text],
+  );
+
+  return (
+    // The key starts each step scrolled to its top.
+    <Scroll key={step.text}>
+      {(step.kind === 'whistle' || step.kind === 'clicker') && <MutedNotice />}
+      <Column gap="xs">
+        <Text variant="caption" color="green">
+          {PROGRAMS[lesson.programId].title} · Day {lesson.day}
+        </Text>
+        <Text role="heading" variant={short ? 'heading' : 'title'}>
+          {title}
+        </Text>
+      </Column>
+      <Column gap="m">
+        {text.split('\n\n').map(paragraph => (
+          <Text key={paragraph} variant={short ? 'body' : 'coaching'}>
+            {paragraph}
+          </Text>
+        ))}
+      </Column>
+      {step.kind === 'coach' && !short && !largeText && (
+        <Column style={styles.drawing}>
+          <Drawing scene={lesson.programId} size={180} />
+        </Column>
+      )}
+    </Scroll>
+  );
+}
+
+const styles = StyleSheet.create({
+  drawing: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+});

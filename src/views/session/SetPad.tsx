@@ -1,0 +1,84 @@
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import type { SoundEngine } from '../../services/sound/engine';
+import type { SetStep } from '../../store/programs';
+import { RECALL_SIGNAL } from '../../store/whistle/presets';
+import { Button } from '../components/Button';
+import { Icon } from '../components/Icon';
+import { Column, Row } from '../components/Layout';
+import { Pad } from '../components/Pad';
+import { Text } from '../components/Text';
+import { useHaptics } from '../hooks/useHaptics';
+import { useIsSounding } from '../hooks/useSound';
+
+const PADS = {
+  whistle: { label: 'Play whistle', icon: 'whistle' },
+  clicker: { label: 'Click', icon: 'clicker' },
+  reps: { label: '+1 rep', icon: 'paw' },
+} as const;
+
+type Props = {
+  step: SetStep;
+  count: number;
+  sound: SoundEngine;
+  onPress: () => void;
+  onTakeBack: () => void;
+};
+
+export function SetPad({ step, count, sound, onPress, onTakeBack }: Props) {
+  const { kind, targetReps } = step;
+  const { label, icon } = PADS[kind];
+  const vibrate = useHaptics();
+  const sounding = useIsSounding();
+  const ink = sounding ? 'onAmber' : 'onGreen';
+
+  useEffect(() => {
+    if (kind === 'whistle') {
+      sound.prepareSignal(RECALL_SIGNAL);
+      // The next step has no amber pad to show that it is still sounding.
+      return () => sound.stop();
+    }
+  }, [kind, sound]);
+
+  function press() {
+    if (kind === 'whistle') {
+      sound.playSignal(RECALL_SIGNAL);
+    } else if (kind === 'clicker') {
+      sound.click();
+    }
+    // The owner is watching the dog, and feels the set end.
+    vibrate(count + 1 === targetReps ? 'done' : 'tap');
+    onPress();
+  }
+
+  return (
+    <Column fill gap="s">
+      {targetReps !== undefined && (
+        <Row>
+          <Text testID="rep-count" aria-live="polite" variant="title">
+            {count} of {targetReps}
+          </Text>
+          <Column fill>
+            {count >= targetReps && (
+              <Icon name="checkmark-circle" color="green" size={28} />
+            )}
+          </Column>
+          <Button
+            preset="quiet"
+            label="−1 rep"
+            disabled={count === 0}
+            onPress={onTakeBack}
+          />
+        </Row>
+      )}
+      <Pad label={label} sounding={sounding} onDown={press} style={styles.pad}>
+        <Icon name={sounding ? 'volume-high' : icon} color={ink} size={44} />
+        <Text variant="heading" color={ink}>
+          {sounding ? 'Sounding' : label}
+        </Text>
+      </Pad>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ pad: { flex: 1 } });

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StatusBar, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { COLUMN_WIDTH, themedStyles, useIsDark } from '../theme';
+
+/** The window: a phone-width column on the theme's ground. */
+export function Frame({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <GestureHandlerRootView style={styles.window}>
+      <StatusBar barStyle={useIsDark() ? 'light-content' : 'dark-content'} />
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <View style={styles.column}>{children}</View>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = themedStyles(colors => ({
+  window: { flex: 1, backgroundColor: colors.ground },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    alignSelf: 'center',
+  },
+}));

@@ -1,0 +1,76 @@
+import { StyleSheet, type TextStyle, useColorScheme } from 'react-native';
+
+const light = {
+  ground: '#FAF5EA',
+  card: '#FFFDF8',
+  line: '#E5DCC8',
+  outline: '#7C857D',
+  text: '#1F2A24',
+  muted: '#525D56',
+  green: '#1F5B45',
+  onGreen: '#FFFFFF',
+  greenSoft: '#DFECDF',
+  amber: '#F2A93B',
+  onAmber: '#2B1B00',
+  amberSoft: '#FCEBC8',
+  amberText: '#7A4A00',
+  danger: '#A8321F',
+  dangerSoft: '#FBE3DC',
+  scrim: 'rgba(16, 22, 19, 0.55)',
+};
+
+export type Colors = typeof light;
+export type Color = keyof Colors;
+
+const dark: Colors = {
+  ground: '#101613',
+  card: '#1B2420',
+  line: '#2F3B35',
+  outline: '#7F8C84',
+  text: '#EFEDE3',
+  muted: '#AEBAB1',
+  green: '#8FD3AE',
+  onGreen: '#0B2419',
+  greenSoft: '#213A2E',
+  amber: '#F5B451',
+  onAmber: '#2B1B00',
+  amberSoft: '#372A13',
+  amberText: '#F8C978',
+  danger: '#FFA494',
+  dangerSoft: '#40201A',
+  scrim: 'rgba(0, 0, 0, 0.7)',
+};
+
+export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 };
+
+export const radius = { field: 14, card: 24, pill: 999 };
+
+export const TOUCH_TARGET = 48;
+export const COLUMN_WIDTH = 480;
+
+/** `growth` is how far each style follows the system's text size. */
+export const typeScale = {
+  figure: { size: 56, leading: 1.1, weight: '700', growth: 1 },
+  title: { size: 28, leading: 1.2, weight: '700', growth: 1.25 },
+  heading: { size: 20, leading: 1.3, weight: '700', growth: 1.5 },
+  coaching: { size: 20, leading: 1.4, weight: '400', growth: 1.7 },
+  body: { size: 17, leading: 1.4, weight: '400', growth: 2 },
+  label: { size: 17, leading: 1.3, weight: '600', growth: 1.5 },
+  small: { size: 15, leading: 1.35, weight: '400', growth: 2 },
+  caption: { size: 13, leading: 1.3, weight: '600', growth: 1.4 },
+} as const;
+
+export const useIsDark = () => useColorScheme() === 'dark';
+
+export const useColors = () => (useIsDark() ? dark : light);
+
+/** Builds a style sheet for each theme, and returns a hook that picks one. */
+export function themedStyles<Styles extends Record<string, TextStyle>>(
+  build: (colors: Colors) => Styles,
+) {
+  const lightStyles = StyleSheet.create(build(light));
+  const darkStyles = StyleSheet.create(build(dark));
+  return function useStyles() {
+    return useIsDark() ? darkStyles : lightStyles;
+  };
+}

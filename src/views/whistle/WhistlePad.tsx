@@ -1,0 +1,53 @@
+import { Keyboard, StyleSheet } from 'react-native';
+import { LONGEST_TONE_SEC } from '../../services/sound';
+import type { SoundEngine } from '../../services/sound/engine';
+import { Icon } from '../components/Icon';
+import { Row } from '../components/Layout';
+import { Pad } from '../components/Pad';
+import { Text } from '../components/Text';
+import { useRoom } from '../hooks/useRoom';
+import { useIsSounding } from '../hooks/useSound';
+
+type Props = { sound: SoundEngine; toggles: boolean; toneName: string };
+
+export function WhistlePad({ sound, toggles, toneName }: Props) {
+  const sounding = useIsSounding();
+  const ink = sounding ? 'onAmber' : 'onGreen';
+
+  function start() {
+    sound.startTone();
+    // Commits a frequency that is still being typed.
+    Keyboard.dismiss();
+  }
+  const toggle = () => (sound.isSounding() ? sound.stop() : start());
+
+  return (
+    <Pad
+      label={`Play whistle, ${sounding ? 'sounding' : toneName}`}
+      sounding={sounding}
+      onDown={toggles ? toggle : start}
+      onUp={toggles ? undefined : () => sound.stop()}
+      onActivate={toggle}
+      style={useRoom().short ? styles.low : styles.tall}
+    >
+      <Row>
+        <Icon
+          name={sounding ? 'volume-high' : 'whistle'}
+          color={ink}
+          size={28}
+        />
+        <Text variant="heading" color={ink}>
+          {sounding ? 'Sounding' : `${toggles ? 'Tap' : 'Hold'} to play`}
+        </Text>
+      </Row>
+      <Text variant="caption" color={ink} center numberOfLines={1}>
+        {sounding ? `Stops by itself after ${LONGEST_TONE_SEC} s` : toneName}
+      </Text>
+    </Pad>
+  );
+}
+
+const styles = StyleSheet.create({
+  low: { minHeight: 80 },
+  tall: { minHeight: 104 },
+});
