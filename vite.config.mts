@@ -1,14 +1,38 @@
+import { resolve } from 'node:path';
+import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 
 const plain = ['.tsx', '.ts', '.mjs', '.js', '.jsx', '.json'];
 const extensions = [...plain.map(ending => `.web${ending}`), ...plain];
 
+// The carousel's prebuilt worklets are too old for this reanimated: it loses
+// track of the current card, and screen readers never get past the first. So
+// it is compiled from its source, as Metro does for the phone.
+const CAROUSEL = 'react-native-reanimated-carousel';
+const carouselWorklets = {
+  name: 'carousel-worklets',
+  transform: {
+    filter: { id: new RegExp(`/${CAROUSEL}/src/`) },
+    handler: (code, filename) =>
+      transformAsync(code, {
+        filename,
+        configFile: false,
+        sourceMaps: true,
+        parserOpts: { plugins: ['jsx', 'typescript'] },
+        plugins: [
+          ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
+        ],
+      }),
+  },
+};
+
 // React Native libraries ship JSX in .js files, and import phone-only names
 // that they never call in a browser.
 const rolldownOptions = {
   moduleTypes: { '.js': 'jsx' },
   shimMissingExports: true,
+  plugins: [carouselWorklets],
   resolve: { extensions },
 };
 
@@ -17,7 +41,13 @@ export default defineConfig(({ mode }) => ({
   base: './',
   plugins: [react()],
   define: { __DEV__: mode !== 'production', global: 'globalThis' },
-  resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
+  resolve: {
+    alias: {
+      'react-native': 'react-native-web',
+      [CAROUSEL]: resolve('node_modules', CAROUSEL, 'src/index.tsx'),
+    },
+    extensions,
+  },
   optimizeDeps: { rolldownOptions },
   build: {
     outDir: '../dist/web',

@@ -7,7 +7,7 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <title>Dog Training Toolkit</title>
-    <link rel="icon" href="./icon.svg" />
+    <link rel="icon" href="./icon.svg?inline" />
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>

@@ -23,11 +23,7 @@ const tab = (
   tabBarAccessibilityLabel: name,
   tabBarIcon: ({ focused }) => <TabIcon name={icon} focused={focused} />,
   tabBarLabel: ({ focused }) => (
-    <Text
-      variant="caption"
-      color={focused ? 'green' : 'muted'}
-      numberOfLines={1}
-    >
+    <Text variant="tab" color={focused ? 'green' : 'muted'} numberOfLines={1}>
       {name}
     </Text>
   ),

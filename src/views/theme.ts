@@ -10,6 +10,8 @@ const light = {
   green: '#1F5B45',
   onGreen: '#FFFFFF',
   greenSoft: '#DFECDF',
+  pad: '#1F5B45',
+  onPad: '#FFFFFF',
   amber: '#F2A93B',
   onAmber: '#2B1B00',
   amberSoft: '#FCEBC8',
@@ -32,6 +34,8 @@ const dark: Colors = {
   green: '#8FD3AE',
   onGreen: '#0B2419',
   greenSoft: '#213A2E',
+  pad: '#2C7055',
+  onPad: '#FFFFFF',
   amber: '#F5B451',
   onAmber: '#2B1B00',
   amberSoft: '#372A13',
@@ -52,12 +56,13 @@ export const COLUMN_WIDTH = 480;
 export const typeScale = {
   figure: { size: 56, leading: 1.1, weight: '700', growth: 1 },
   title: { size: 28, leading: 1.2, weight: '700', growth: 1.25 },
-  heading: { size: 20, leading: 1.3, weight: '700', growth: 1.5 },
+  heading: { size: 20, leading: 1.3, weight: '700', growth: 1.7 },
   coaching: { size: 20, leading: 1.4, weight: '400', growth: 1.7 },
   body: { size: 17, leading: 1.4, weight: '400', growth: 2 },
   label: { size: 17, leading: 1.3, weight: '600', growth: 1.5 },
   small: { size: 15, leading: 1.35, weight: '400', growth: 2 },
   caption: { size: 13, leading: 1.3, weight: '600', growth: 1.4 },
+  tab: { size: 13, leading: 1.3, weight: '600', growth: 1.1 },
 } as const;
 
 export const useIsDark = () => useColorScheme() === 'dark';

@@ -18,7 +18,7 @@ export const clicker: Program = {
         ),
         soundCheck(
           'clicker',
-          'Keep the phone a metre from any ear. Click once, then feed.\n\nIf {dog} flinches, hides or refuses food, stop and go quieter.',
+          'Keep the phone a meter from any ear. Click once, then feed.\n\nIf {dog} flinches, hides or refuses food, stop and go quieter.',
         ),
         coach(
           'Click first, then move',
@@ -124,7 +124,7 @@ export const clicker: Program = {
         ),
         coach(
           'Did {dog} step in?',
-          '4 or 5 times: it is ready for a name.\n3: stay on this day.\nFewer: bring your hand closer, and widen the gap a few centimetres at a time.',
+          '4 or 5 times: it is ready for a name.\n3: stay on this day.\nFewer: bring your hand closer, and widen the gap a few centimeters at a time.',
         ),
         coach(
           'Put it to use',

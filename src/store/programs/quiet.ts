@@ -105,7 +105,7 @@ export const quiet: Program = {
         ),
         coach(
           'How long did it hold?',
-          '4 or 5 reached five seconds: add a small noise tomorrow.\n3: practise this day again.\nFewer: go back to 2 seconds, and add one at a time.',
+          '4 or 5 reached five seconds: add a small noise tomorrow.\n3: practice this day again.\nFewer: go back to 2 seconds, and add one at a time.',
         ),
         coach(
           'Wind down',
@@ -190,7 +190,7 @@ export const quiet: Program = {
           'Fourth knock',
           'The same gentle knock. Give the word once, and wait.',
         ),
-        pause(60, 'Potter about as you would on any day.'),
+        pause(60, 'Putter around as you would on any day.'),
         reps(
           1,
           'Last knock',
@@ -202,7 +202,7 @@ export const quiet: Program = {
         ),
         coach(
           'On to the front door',
-          'Leave {dog} to enjoy the mat.\n\nKeep treats by the front door and practise there next, then with a friend knocking. A bark or two is normal: pay for the quiet that follows.',
+          'Leave {dog} to enjoy the mat.\n\nKeep treats by the front door and practice there next, then with a friend knocking. A bark or two is normal: pay for the quiet that follows.',
         ),
       ],
     },

@@ -6,7 +6,7 @@ export const recall: Program = {
   title: 'Whistle recall',
   summary: 'Four pips bring {dog} running to you.',
   caution:
-    'Whistle once, feed, then let {dog} go again. Five days do not make it safe to go off lead.',
+    'Whistle once, feed, then let {dog} go again. Five days do not make it safe to go off leash.',
   days: [
     {
       title: 'Whistle means food',
@@ -18,7 +18,7 @@ export const recall: Program = {
         ),
         soundCheck(
           'whistle',
-          'Hold the phone a metre from any ear. Tap once, then feed.\n\nAn ear twitch is loud enough. If {dog} flinches, hides or refuses food, stop and go quieter.',
+          'Hold the phone a meter from any ear. Tap once, then feed.\n\nAn ear twitch is loud enough. If {dog} flinches, hides or refuses food, stop and go quieter.',
         ),
         coach(
           'Whistle, then feed',
@@ -47,11 +47,11 @@ export const recall: Program = {
     },
     {
       title: 'Across the room',
-      goal: '{Dog} comes 3 metres to you.',
+      goal: '{Dog} comes 3 meters to you.',
       steps: [
         coach(
           'Get ready',
-          'Use yesterday’s room, and clear a 3 metre path that is not slippery. Bring 10 special treats, and 10 bits of everyday food to toss.',
+          'Use yesterday’s room, and clear a 3 meter path that is not slippery. Bring 10 special treats, and 10 bits of everyday food to toss.',
         ),
         coach(
           'Toss, whistle, feed',
@@ -119,7 +119,7 @@ export const recall: Program = {
     },
     {
       title: 'Into the open air',
-      goal: '{Dog} comes 3 metres outdoors, on a long line.',
+      goal: '{Dog} comes 3 meters outdoors, on a long line.',
       steps: [
         coach(
           'Get ready',
@@ -127,7 +127,7 @@ export const recall: Program = {
         ),
         coach(
           'Keep the line slack',
-          'Let {dog} drift 3 metres away. Between sniffs, whistle once and take a step back.\n\nFeed, then say “go play”. The line is only for safety: never reel {dog} in.',
+          'Let {dog} drift 3 meters away. Between sniffs, whistle once and take a step back.\n\nFeed, then say “go play”. The line is only for safety: never reel {dog} in.',
         ),
         whistles(
           5,
@@ -141,7 +141,7 @@ export const recall: Program = {
         whistles(
           5,
           'Second set',
-          'Stay at 3 metres. No response? Walk closer, show the treat, and feed for following.',
+          'Stay at 3 meters. No response? Walk closer, show the treat, and feed for following.',
         ),
         coach(
           'Outdoors is harder',
@@ -163,7 +163,7 @@ export const recall: Program = {
         ),
         coach(
           'Call, pay, send back',
-          'Wait until {dog} is sniffing lightly, within 3 metres. Whistle once.\n\nGive three treats, one by one. Then say “go play” and walk back to the same smell.',
+          'Wait until {dog} is sniffing lightly, within 3 meters. Whistle once.\n\nGive three treats, one by one. Then say “go play” and walk back to the same smell.',
         ),
         whistles(
           1,
@@ -196,7 +196,7 @@ export const recall: Program = {
         ),
         coach(
           'You or the smell?',
-          'You won 4 or 5: well done, both of you.\n3: repeat this day.\nFewer: pick a duller smell.\n\nKeep the long line on. Five days do not make off lead safe.',
+          'You won 4 or 5: well done, both of you.\n3: repeat this day.\nFewer: pick a duller smell.\n\nKeep the long line on. Five days do not make it safe to go off leash.',
         ),
         coach(
           'Moving to a real whistle',

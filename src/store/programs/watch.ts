@@ -166,15 +166,15 @@ export const watch: Program = {
     },
     {
       title: 'Out in the world',
-      goal: '{Dog} glances at you outdoors, on a lead.',
+      goal: '{Dog} glances at you outdoors, on a leash.',
       steps: [
         coach(
           'Get ready',
-          'Put on the lead and take 10 of your tastiest treats to a quiet place, well away from traffic and other dogs. Allow some sniffing first.',
+          'Put on the leash and take 10 of your tastiest treats to a quiet place, well away from traffic and other dogs. Allow some sniffing first.',
         ),
         coach(
           'A glance is plenty',
-          'Stand still with a loose lead. In a calm moment, say “watch me”.\n\nSay “yes” at the first glance, feed and tap +1. Never tug the lead to get a look.',
+          'Stand still with a loose leash. In a calm moment, say “watch me”.\n\nSay “yes” at the first glance, feed and tap +1. Never tug the leash to get a look.',
         ),
         reps(
           5,

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { keepAwake } from '../../services/keepAwake';
 import { clicked, logClicks, resetCounter } from '../../store/clicker';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { countOf } from '../../utils/text';
+
 import { Button } from '../components/Button';
 import { Header } from '../components/Header';
 import { Icon } from '../components/Icon';
@@ -47,17 +47,16 @@ export function ClickerScreen() {
     >
       <Column fill gap="s" style={styles.body}>
         <MutedNotice />
-        <Pad
-          label={`Click. ${countOf(count, 'click')} so far`}
-          onDown={click}
-          style={styles.pad}
-        >
-          <Icon name="clicker" color="onGreen" size={72} />
-          <Text testID="click-count" variant="figure" color="onGreen">
+        <Pad onDown={click} style={styles.pad}>
+          <Icon name="clicker" color="onPad" size={72} />
+          <Text variant="heading" color="onPad">
+            Click
+          </Text>
+          <Text testID="click-count" variant="figure" color="onPad">
             {count}
           </Text>
-          <Text variant="label" color="onGreen" center>
-            Tap anywhere to click, then feed
+          <Text variant="label" color="onPad" center>
+            Tap anywhere, then feed
           </Text>
         </Pad>
       </Column>

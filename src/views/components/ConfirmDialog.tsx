@@ -40,7 +40,9 @@ export function ConfirmDialog({
             <Text role="heading" variant="heading">
               {title}
             </Text>
-            <Text color="muted">{message}</Text>
+            <Text variant="small" color="muted">
+              {message}
+            </Text>
           </ScrollView>
           <Column gap="s">
             <Button preset="danger" label={confirmLabel} onPress={onConfirm} />

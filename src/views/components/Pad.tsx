@@ -5,7 +5,6 @@ import { activateProps } from '../../services/assistiveInput';
 import { radius, space, themedStyles } from '../theme';
 
 type Props = {
-  label: string;
   /** Runs for each finger, the moment that it lands. */
   onDown: () => void;
   /** Runs when the last finger lifts, or the touch is cancelled. */
@@ -15,6 +14,7 @@ type Props = {
   /** Turns the pad amber, for a sound that the owner may not hear. */
   sounding?: boolean;
   style?: ViewProps['style'];
+  /** Its text is also its name for screen readers. */
   children: ReactNode;
 };
 
@@ -24,7 +24,6 @@ type Props = {
  * pan reports every finger at once, and lasts until the last has lifted.
  */
 export function Pad({
-  label,
   onDown,
   onUp,
   onActivate = onDown,
@@ -50,7 +49,7 @@ export function Pad({
     <GestureDetector gesture={gesture}>
       <View
         role="button"
-        aria-label={label}
+
         collapsable={false}
         style={[styles.pad, style]}
         {...activateProps(onActivate)}
@@ -78,7 +77,7 @@ const useStyles = themedStyles(colors => ({
     gap: space.xs,
     padding: space.s,
     borderRadius: radius.card,
-    backgroundColor: colors.green,
+    backgroundColor: colors.pad,
     pointerEvents: 'none',
   },
   sounding: { backgroundColor: colors.amber },

@@ -9,8 +9,8 @@ import { spaceKeyProps } from '../../services/assistiveInput';
 import { TOUCH_TARGET } from '../theme';
 
 type Props = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
-  /** What a screen reader calls it. */
-  label: string;
+  /** What a screen reader calls it. Null for a card, which its own text names. */
+  label: string | null;
   onPress: () => void;
   style?: ViewProps['style'];
   children: ReactNode;
@@ -21,7 +21,7 @@ export function Touchable({ label, role = 'button', style, ...rest }: Props) {
   return (
     <Pressable
       role={role}
-      aria-label={label}
+      aria-label={label ?? undefined}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...(role !== 'button' && spaceKeyProps(rest.onPress))}
       {...rest}

@@ -20,7 +20,7 @@ import { IconButton } from '../components/Button';
 import { Row } from '../components/Layout';
 import { Text } from '../components/Text';
 import { space } from '../theme';
-import { CalendarCell } from './CalendarCell';
+import { CalendarCell, CELL_SIZE } from './CalendarCell';
 import { DayMark, MARKS } from './DayMark';
 
 type Props = { chosen?: CalendarDay; onPress: (day: CalendarDay) => void };
@@ -102,7 +102,7 @@ export function Calendar({ chosen, onPress }: Props) {
 
 const styles = StyleSheet.create({
   // Seven days of 44 points need nearly all of a 320-point screen.
-  calendar: { marginHorizontal: -10 },
+  calendar: { alignSelf: 'center', width: '100%', minWidth: 7 * CELL_SIZE },
   week: { flexDirection: 'row' },
   cell: { flex: 1 },
   legend: { justifyContent: 'center', paddingTop: space.s },

@@ -7,7 +7,7 @@ import { Touchable } from '../components/Touchable';
 import { radius, themedStyles } from '../theme';
 import { DayMark } from './DayMark';
 
-const CELL_SIZE = 44;
+export const CELL_SIZE = 44;
 
 type Props = {
   day: CalendarDay;

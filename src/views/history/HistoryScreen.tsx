@@ -63,7 +63,7 @@ export function HistoryScreen() {
                 scene="history"
                 size={96}
                 title="No sessions yet."
-                text="Finish a day of any program, and it appears here."
+                text="Each day that you train appears here."
               />
             )}
           </Column>

@@ -7,6 +7,7 @@ import { Header } from '../components/Header';
 import { Row } from '../components/Layout';
 import { Screen } from '../components/Screen';
 import { Scroll } from '../components/Scroll';
+import { useRoom } from '../hooks/useRoom';
 import { TrainButton } from '../programs/TrainButton';
 import { OfferCard } from './OfferCard';
 import { StreakCard } from './StreakCard';
@@ -16,9 +17,29 @@ const TOOLS = [
   { screen: 'Clicker', icon: 'clicker' },
 ] as const;
 
+function ToolButtons() {
+  const navigation = useNavigation();
+  return (
+    <Row wrap>
+      {TOOLS.map(({ screen, icon }) => (
+        <Button
+          key={screen}
+          preset="secondary"
+          label={screen}
+          icon={icon}
+          style={styles.tool}
+          onPress={() => navigation.navigate('Tabs', { screen })}
+        />
+      ))}
+    </Row>
+  );
+}
+
 export function HomeScreen() {
   const navigation = useNavigation();
   const offer = useAppSelector(selectHomeOffer);
+  const { short, largeText } = useRoom();
+  const toolsUnderThumb = !short && !largeText;
   return (
     <Screen
       inTab
@@ -36,23 +57,17 @@ export function HomeScreen() {
           />
         </Header>
       }
-      footer={<TrainButton offer={offer} />}
+      footer={
+        <>
+          <TrainButton offer={offer} />
+          {toolsUnderThumb && <ToolButtons />}
+        </>
+      }
     >
       <Scroll>
         <StreakCard />
         <OfferCard offer={offer} />
-        <Row wrap gap="m">
-          {TOOLS.map(({ screen, icon }) => (
-            <Button
-              key={screen}
-              preset="secondary"
-              label={screen}
-              icon={icon}
-              style={styles.tool}
-              onPress={() => navigation.navigate('Tabs', { screen })}
-            />
-          ))}
-        </Row>
+        {!toolsUnderThumb && <ToolButtons />}
       </Scroll>
     </Screen>
   );

@@ -38,7 +38,7 @@ export function DayRow({
   const ink = closed ? 'muted' : 'green';
   return (
     <Touchable
-      label={`Start day ${lesson.day}: ${title}. ${standing}. ${say(goal)}`}
+      label={null}
       disabled={closed}
       onPress={() => navigation.navigate('Session', lesson)}
     >
@@ -46,7 +46,7 @@ export function DayRow({
         <Row gap="m">
           <Column fill>
             <Text variant="caption" color={ink}>
-              Day {lesson.day} · {standing}
+              Start day {lesson.day} · {standing}
             </Text>
             <Text variant="label">{title}</Text>
             <Text variant="small" color="muted">

@@ -3,15 +3,12 @@ import { Column } from '../components/Layout';
 import { ProgressBar } from '../components/ProgressBar';
 import { Text } from '../components/Text';
 
-export const daysDoneText = (done: number) =>
-  `${done} of ${DAYS_PER_PROGRAM} days done`;
-
 export function DaysDone({ done }: { done: number }) {
   return (
     <Column gap="xs">
       <ProgressBar done={done} total={DAYS_PER_PROGRAM} label="Days done" />
       <Text variant="caption" color="muted">
-        {daysDoneText(done)}
+        {done} of {DAYS_PER_PROGRAM} days done
       </Text>
     </Column>
   );

@@ -11,7 +11,7 @@ import { Touchable } from '../components/Touchable';
 import { Drawing } from '../drawings/Drawing';
 import { useDogText } from '../hooks/useDogText';
 import { useRoom } from '../hooks/useRoom';
-import { DaysDone, daysDoneText } from './DaysDone';
+import { DaysDone } from './DaysDone';
 
 export function ProgramsScreen() {
   const navigation = useNavigation();
@@ -24,7 +24,7 @@ export function ProgramsScreen() {
         {Object.values(PROGRAMS).map(({ id, title, summary }) => (
           <Touchable
             key={id}
-            label={`${title}. ${say(summary)} ${daysDoneText(progress[id].daysDone)}`}
+            label={null}
             onPress={() => navigation.navigate('Program', { programId: id })}
           >
             <Card>

@@ -25,7 +25,7 @@ export function PlayerHeader({ step, steps, paused, onQuit, onPause }: Props) {
           center
           style={styles.count}
         >
-          {step} of {steps}
+          {paused ? 'Paused' : `${step} of ${steps}`}
         </Text>
         <Button
           preset="quiet"

@@ -6,7 +6,6 @@ import { radius, space, themedStyles } from '../theme';
 export function ResumePad({ onPress }: { onPress: () => void }) {
   return (
     <Touchable label="Resume" onPress={onPress} style={useStyles().pad}>
-      <Text color="muted">Paused</Text>
       <Icon name="play-circle" color="green" size={56} />
       <Text variant="heading" color="green">
         Resume

@@ -9,6 +9,7 @@ import { Column, Row } from '../components/Layout';
 import { Pad } from '../components/Pad';
 import { Text } from '../components/Text';
 import { useHaptics } from '../hooks/useHaptics';
+import { useRoom } from '../hooks/useRoom';
 import { useIsSounding } from '../hooks/useSound';
 
 const PADS = {
@@ -28,9 +29,10 @@ type Props = {
 export function SetPad({ step, count, sound, onPress, onTakeBack }: Props) {
   const { kind, targetReps } = step;
   const { label, icon } = PADS[kind];
+  const { short } = useRoom();
   const vibrate = useHaptics();
   const sounding = useIsSounding();
-  const ink = sounding ? 'onAmber' : 'onGreen';
+  const ink = sounding ? 'onAmber' : 'onPad';
 
   useEffect(() => {
     if (kind === 'whistle') {
@@ -71,11 +73,20 @@ export function SetPad({ step, count, sound, onPress, onTakeBack }: Props) {
           />
         </Row>
       )}
-      <Pad label={label} sounding={sounding} onDown={press} style={styles.pad}>
-        <Icon name={sounding ? 'volume-high' : icon} color={ink} size={44} />
+      <Pad sounding={sounding} onDown={press} style={styles.pad}>
+        <Icon
+          name={sounding ? 'volume-high' : icon}
+          color={ink}
+          size={short ? 24 : 44}
+        />
         <Text variant="heading" color={ink}>
-          {sounding ? 'Sounding' : label}
+          {label}
         </Text>
+        {sounding && (
+          <Text variant="caption" color={ink}>
+            Sounding
+          </Text>
+        )}
       </Pad>
     </Column>
   );

@@ -18,7 +18,7 @@ export function Frequency(frequency: FrequencyProps) {
   const { fontSize, fontWeight } = useTypeStyle('title', 1);
   return (
     <Column>
-      <Dial size={useRoom().short ? 200 : 248} {...frequency}>
+      <Dial size={useRoom().short ? 200 : 232} {...frequency}>
         <TextInput
           aria-label="Frequency in hertz"
           allowFontScaling={false}

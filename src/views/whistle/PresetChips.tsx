@@ -1,7 +1,8 @@
+import { ScrollView } from 'react-native';
 import { toneChoices } from '../../store/whistle/presets';
 import { type Tone, toneName } from '../../utils/tone';
 import { Icon } from '../components/Icon';
-import { Row } from '../components/Layout';
+
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { radius, space, themedStyles } from '../theme';
@@ -15,7 +16,15 @@ type Props = {
 export function PresetChips({ favorites, currentName, onChoose }: Props) {
   const styles = useStyles();
   return (
-    <Row wrap role="group" aria-label="Favorites and presets">
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label="Favorites and presets"
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.chips}
+    >
       {toneChoices(favorites).map(({ name, tone, favorite }) => {
         const inUse = toneName(tone) === currentName;
         const ink = inUse ? 'onGreen' : 'text';
@@ -31,22 +40,23 @@ export function PresetChips({ favorites, currentName, onChoose }: Props) {
             {favorite && (
               <Icon name="star" color={inUse ? ink : 'amberText'} size={16} />
             )}
-            <Text variant="label" color={ink} style={styles.name}>
+            <Text variant="label" color={ink}>
               {name}
             </Text>
           </Touchable>
         );
       })}
-    </Row>
+    </ScrollView>
   );
 }
 
 const useStyles = themedStyles(colors => ({
+  // It runs to the screen's edges, where a cut-off chip shows that there are more.
+  strip: { flexGrow: 0, marginHorizontal: -space.l },
+  chips: { gap: space.s, paddingHorizontal: space.l },
   chip: {
     flexDirection: 'row',
-    flexGrow: 1,
     alignItems: 'center',
-    maxWidth: '100%',
     gap: space.xs,
     paddingHorizontal: space.l,
     borderRadius: radius.pill,
@@ -55,5 +65,4 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.card,
   },
   inUse: { borderColor: colors.green, backgroundColor: colors.green },
-  name: { flexShrink: 1 },
 }));

@@ -12,7 +12,7 @@ type Props = { sound: SoundEngine; toggles: boolean; toneName: string };
 
 export function WhistlePad({ sound, toggles, toneName }: Props) {
   const sounding = useIsSounding();
-  const ink = sounding ? 'onAmber' : 'onGreen';
+  const ink = sounding ? 'onAmber' : 'onPad';
 
   function start() {
     sound.startTone();
@@ -23,7 +23,6 @@ export function WhistlePad({ sound, toggles, toneName }: Props) {
 
   return (
     <Pad
-      label={`Play whistle, ${sounding ? 'sounding' : toneName}`}
       sounding={sounding}
       onDown={toggles ? toggle : start}
       onUp={toggles ? undefined : () => sound.stop()}
@@ -37,11 +36,13 @@ export function WhistlePad({ sound, toggles, toneName }: Props) {
           size={28}
         />
         <Text variant="heading" color={ink}>
-          {sounding ? 'Sounding' : `${toggles ? 'Tap' : 'Hold'} to play`}
+          Play whistle
         </Text>
       </Row>
-      <Text variant="caption" color={ink} center numberOfLines={1}>
-        {sounding ? `Stops by itself after ${LONGEST_TONE_SEC} s` : toneName}
+      <Text variant="caption" color={ink} center>
+        {sounding
+          ? `Sounding, for ${LONGEST_TONE_SEC} s at most`
+          : `${toggles ? 'Tap' : 'Hold'} for ${toneName}`}
       </Text>
     </Pad>
   );

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { outputRate } from '../../services/sound';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { Whistle } from '../../store/schema';
@@ -18,13 +18,14 @@ import { Screen } from '../components/Screen';
 import { Scroll } from '../components/Scroll';
 import { SwitchRow } from '../components/SwitchRow';
 import { useSound } from '../hooks/useSound';
-import { space } from '../theme';
+import { space, themedStyles } from '../theme';
 import { Frequency } from './Frequency';
 import { ModeControls } from './ModeControls';
 import { PresetChips } from './PresetChips';
 import { WhistlePad } from './WhistlePad';
 
 export function WhistleScreen() {
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   const sound = useSound();
   const whistle = useAppSelector(state => state.whistle);
@@ -80,7 +81,7 @@ export function WhistleScreen() {
           </Notice>
         </View>
       )}
-      <Scroll>
+      <Scroll style={styles.settings}>
         <MutedNotice />
         <Frequency hz={tone.freqHz} onChange={freqHz => change({ freqHz })} />
         {warning && (
@@ -93,15 +94,18 @@ export function WhistleScreen() {
             {warning}
           </Notice>
         )}
-        <ModeControls tone={tone} onChange={change} />
         <PresetChips
           favorites={favorites}
           currentName={name}
           onChoose={change}
         />
+        <ModeControls tone={tone} onChange={change} />
       </Scroll>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ refusal: { paddingHorizontal: space.l } });
+const useStyles = themedStyles(colors => ({
+  refusal: { paddingHorizontal: space.l },
+  settings: { borderBottomWidth: 1, borderColor: colors.line },
+}));
