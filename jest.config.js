@@ -1,3 +1,25 @@
+const ES_MODULES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs',
+  '@sayem314',
+  'immer',
+  'react-error-boundary',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
 module.exports = {
   preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  testEnvironment: './testing/environment.js',
+  testTimeout: 60_000,
+  setupFiles: ['react-native-gesture-handler/jestSetup', './testing/setup.ts'],
+  moduleNameMapper: {
+    '^react-native-audio-api$': '<rootDir>/testing/phoneAudio.ts',
+  },
+  transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES.join('|')})/)`],
 };

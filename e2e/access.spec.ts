@@ -1,0 +1,105 @@
+import axe from 'axe-core';
+import { expect, test } from './support/test';
+import { setTextScale, tour } from './support/tour';
+
+const WCAG = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+for (const colorScheme of ['light', 'dark']) {
+  test(`every screen meets WCAG 2.2 AA in the ${colorScheme} theme`, async ({
+    owner,
+    page,
+  }) => {
+    test.slow();
+    await page.emulateMedia({ colorScheme });
+    await page.addInitScript(axe.source);
+    await tour(owner, 'Biscuit', async screen => {
+      const { violations } = await page.evaluate(
+        tags => window.axe.run({ runOnly: tags }),
+        WCAG,
+      );
+      const found = violations.flatMap(({ id, nodes }) =>
+        nodes.map(({ html }) => `${id}: ${html}`),
+      );
+      expect.soft(found, screen).toEqual([]);
+    });
+  });
+}
+
+/** Runs in the page: lists small targets, and text that is cut off or spills. */
+function layoutFaults() {
+  const shown = selector =>
+    [...document.querySelectorAll(selector)].filter(
+      element =>
+        element.checkVisibility() && !element.closest('[aria-hidden=true]'),
+    );
+  const small = shown(
+    'button, input, textarea, [role=tab], [role=radio], [role=switch], [role=slider]',
+  ).filter(({ offsetWidth, offsetHeight, ariaLabel }) => {
+    const least = /March 2027/.test(ariaLabel) ? 44 : 48;
+    return Math.min(offsetWidth, offsetHeight) < least;
+  });
+  const cut = shown('[dir=auto]:not(input, textarea)').filter(element => {
+    const box = element.getBoundingClientRect();
+    const control =
+      element.closest('button, [role=tab]')?.getBoundingClientRect() ?? box;
+    const scrollsSideways = element.closest('[role=group]');
+    return (
+      element.scrollWidth > element.clientWidth + 1 ||
+      box.top < control.top - 1 ||
+      box.bottom > control.bottom + 1 ||
+      (!scrollsSideways && (box.left < 0 || box.right > innerWidth))
+    );
+  });
+  return [...small, ...cut].map(
+    element => element.ariaLabel ?? element.textContent,
+  );
+}
+
+for (const [width, height, scale] of [
+  [320, 568, 1],
+  [320, 568, 2],
+  [390, 844, 2],
+  [1280, 800, 1],
+]) {
+  test(`targets are large and no text is cut at ${width}x${height}, text at ${scale}x`, async ({
+    owner,
+    page,
+  }) => {
+    await page.setViewportSize({ width, height });
+    await setTextScale(page, scale);
+    await tour(owner, 'W'.repeat(30), async screen => {
+      expect.soft(await page.evaluate(layoutFaults), screen).toEqual([]);
+    });
+  });
+}
+
+test('with reduced motion, cards and dialogs appear without moving', async ({
+  owner,
+  page,
+}) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.goto('.');
+  const places = page.getByText('Start quietly').evaluate(async title => {
+    const seen = new Set();
+    while (
+      title.getBoundingClientRect().left > innerWidth / 2 ||
+      seen.size === 0
+    ) {
+      seen.add(title.getBoundingClientRect().left);
+      await new Promise(requestAnimationFrame);
+    }
+    return seen.size;
+  });
+  await page.waitForTimeout(300);
+  await owner.press('Next');
+  expect(await places).toBe(1);
+
+  await owner.open();
+  await owner.press('Settings');
+  await page.evaluate(() =>
+    addEventListener('animationstart', () => (window.moved = true)),
+  );
+  await owner.press('Delete all data');
+  await owner.answer('Cancel');
+  expect(await page.evaluate(() => window.moved)).toBeUndefined();
+});

@@ -1,0 +1,65 @@
+import { manyLogs, programLog } from '../testing/logs';
+import { expect, test } from './support/test';
+import { A_FEW_WEEKS, TODAY } from './support/tour';
+
+test.beforeEach(({ page }) => page.clock.setSystemTime(TODAY));
+
+test('logs run newest first, and a date shows its own', async ({ owner }) => {
+  await owner.open({ logs: [...A_FEW_WEEKS, programLog('2027-02-11')] });
+  await owner.press('History');
+  await expect(
+    owner.text(/^3 daysCurrent streak5 daysBest streak$/),
+  ).toBeVisible();
+  await expect(owner.byId('log-row').first()).toContainText(
+    'Day 2: Across the room',
+  );
+  await owner.press(/16 March 2027, trained, free clicker/);
+  await expect(owner.byId('log-row')).toHaveText([
+    /20:05 · 3 min 20 s · 24 clicks/,
+    /18:30 · 3 min 20 s · 10 reps/,
+  ]);
+  await owner.press(/ 9 March 2027$/);
+  await expect(
+    owner.text(/No sessions on Tuesday,? 9 March 2027/),
+  ).toBeVisible();
+  await owner.press('Previous month');
+  await owner.press(/11 February 2027, trained/);
+  await expect(owner.byId('log-row')).toHaveCount(1);
+  await owner.press('Show all dates');
+  await expect(owner.byId('log-row').nth(2)).toBeAttached();
+});
+
+for (const [locale, date, time, column] of [
+  ['en-US', 'Monday, March 1, 2027', /6:30\sPM/, 1],
+  ['de-DE', 'Montag, 1. März 2027', /18:30/, 0],
+]) {
+  test.describe(locale, () => {
+    test.use({ locale, timezoneId: 'Pacific/Auckland' });
+    test('dates follow the locale, and stay as they were where they happened', async ({
+      owner,
+    }) => {
+      await owner.open({ logs: [programLog('2027-03-01')] });
+      await owner.press('History');
+      await expect(owner.text(date)).toBeVisible();
+      await expect(owner.byId('log-row')).toContainText(time);
+      const { x, width } = await owner.button(date).boundingBox();
+      expect(Math.floor(x / width)).toBe(column);
+    });
+  });
+}
+
+test('ten years of logs draw only what is near the screen', async ({
+  owner,
+  page,
+}) => {
+  await owner.open({ logs: manyLogs(10_000, '2027-03-18') });
+  await expect(owner.byId('streak')).toHaveText('3650');
+  await owner.press('History');
+  await expect(owner.byId('log-row').first()).toContainText('Session 9999');
+  await page.mouse.move(200, 600);
+  await expect(async () => {
+    await page.mouse.wheel(0, 800);
+    await expect(owner.text('Session 9960:')).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+  expect(await owner.byId('log-row').count()).toBeLessThan(30);
+});

@@ -1,0 +1,113 @@
+import { burstsOf, peakOf } from '../testing/audio';
+import { programLog, rowsWith } from '../testing/logs';
+import { expect, test } from './support/test';
+
+test('the volume cap limits the test sound, and at 0 the sound screens say so', async ({
+  owner,
+  microphone,
+}) => {
+  await owner.open({ volumeCap: 0.1 });
+  await owner.press('Settings');
+  await owner.slider('Volume cap').press('ArrowLeft');
+  const samples = await microphone.record(
+    () => owner.press('Play test sound'),
+    0.9,
+  );
+  expect(burstsOf(samples)).toHaveLength(2);
+  expect(peakOf(samples)).toBeCloseTo(0.05, 4);
+
+  await owner.slider('Volume cap').press('ArrowLeft');
+  await owner.restart();
+  for (const [tab, pad] of [
+    ['Whistle', 'Play whistle'],
+    ['Clicker', 'Click'],
+  ]) {
+    await owner.goTo(tab);
+    await expect(owner.text('Muted').last()).toBeVisible();
+    expect(peakOf(await microphone.record(() => owner.tap(pad)))).toBe(0);
+  }
+  await owner.startDay('Whistle recall', 1);
+  await owner.nextUntil('Play whistle');
+  await expect(owner.text('Muted')).toBeVisible();
+});
+
+test('haptics can be switched off', async ({ owner, vibrations }) => {
+  await owner.open();
+  await owner.press('Settings');
+  await owner.toggle('Haptics').click();
+  await owner.restart();
+  await owner.goTo('Clicker');
+  await owner.tap('Click');
+  await expect(owner.byId('click-count')).toHaveText('1');
+  expect(await vibrations()).toEqual([]);
+});
+
+for (const name of ['Zoë 🐕‍🦺', 'רקס', '<b>Rex</b> $&']) {
+  test(`${name} shows as typed, as a name and as a note`, async ({ owner }) => {
+    await owner.open();
+    await owner.press('Settings');
+    await owner.field("Dog's name").fill(name);
+    await owner.press('Back');
+    await owner.press('Train day 1');
+    await expect(owner.text('Put 12 pea-sized')).toContainText(name);
+    await owner.nextUntil('Finish');
+    await owner.press('Finish');
+
+    await owner.field('Note').fill('👨‍👩‍👧‍👦'.repeat(501));
+    await expect(owner.text('1 character too long')).toBeVisible();
+    await expect(owner.button('Save')).toBeDisabled();
+    const note = `${name} ${'👨‍👩‍👧‍👦'.repeat(480)}`;
+    await owner.field('Note').fill(note);
+    await owner.press('Save');
+    await owner.restart();
+    await owner.press('History');
+    await expect(owner.byId('log-row')).toContainText(note);
+  });
+}
+
+test('Delete all data asks first, and leaves no trace', async ({
+  owner,
+  page,
+}) => {
+  await owner.install({
+    ...rowsWith({
+      volumeCap: 0.2,
+      logs: [programLog('2027-01-01', { note: 'Biscuit was keen' })],
+    }),
+    'damaged/settings/1': 'Biscuit',
+  });
+  await page.goto('.');
+  await owner.goTo('Whistle');
+  await owner.press('Add to favorites');
+  await owner.goTo('Clicker');
+  await owner.tap('Click', 9);
+  await owner.goTo('Home');
+  await owner.press('Settings');
+  await owner.press('Delete all data');
+  await owner.answer('Cancel');
+  expect(await owner.storedLogs()).toHaveLength(1);
+  await owner.press('Delete all data');
+  await owner.answer('Delete');
+  await expect(owner.text('Start your first program.')).toBeVisible();
+  await owner.goTo('Clicker');
+  await owner.tap('Click');
+  await expect(owner.byId('click-count')).toHaveText('1');
+
+  await owner.restart();
+  expect(JSON.stringify(await owner.rows())).not.toMatch(/Biscuit|damaged/);
+  await owner.press('History');
+  await expect(owner.text('No sessions yet.')).toBeVisible();
+  await owner.press('Back');
+  await owner.press('Settings');
+  await expect(owner.text('50%')).toBeVisible();
+  await owner.press('Back');
+  await owner.goTo('Whistle');
+  await expect(page.getByRole('group').getByRole('button')).toHaveText([
+    'Recall',
+    'Stop',
+    'Gentle',
+    'Rising',
+    'Discreet',
+    'Very high',
+  ]);
+});

@@ -1,0 +1,166 @@
+import { expect } from '@playwright/test';
+import { rowsWith } from '../../testing/logs';
+
+/** Runs in the page: writes the given rows, and returns all rows. */
+function exchangeRows(rows) {
+  return new Promise((resolve, reject) => {
+    const opening = indexedDB.open('dog-training-toolkit', 1);
+    opening.onupgradeneeded = () => opening.result.createObjectStore('entries');
+    opening.onerror = reject;
+    opening.onsuccess = () => {
+      const transaction = opening.result.transaction('entries', 'readwrite');
+      const table = transaction.objectStore('entries');
+      Object.entries(rows).forEach(([key, text]) => table.put(text, key));
+      const [keys, texts] = [table.getAllKeys(), table.getAll()];
+      transaction.oncomplete = () => {
+        opening.result.close();
+        resolve(
+          Object.fromEntries(
+            keys.result.map((key, index) => [key, texts.result[index]]),
+          ),
+        );
+      };
+    };
+  });
+}
+
+/** Uses the app as its owner does, by the names of its controls. */
+export function ownerOf(page) {
+  const named = role => name =>
+    page.getByRole(role, {
+      name:
+        typeof name === 'string'
+          ? new RegExp(`^${name.replace('+', '\\+')}(\\W|$)`)
+          : name,
+    });
+  const button = named('button');
+  const visible = locator => locator.filter({ visible: true });
+  let touchscreen;
+
+  const owner = {
+    page,
+    button,
+    radio: named('radio'),
+    field: named('textbox'),
+    slider: name => page.getByRole('slider', { name, exact: true }),
+    toggle: named('switch'),
+    text: words => visible(page.getByText(words)),
+    byId: id => visible(page.getByTestId(id)),
+    press: name => button(name).click(),
+    answer: name =>
+      page
+        .getByRole('dialog')
+        .getByRole('button', { name, exact: true })
+        .click(),
+    goTo: name => page.getByRole('tab', { name }).click(),
+
+    /** Puts rows on the device, before the app has started. */
+    async install(rows) {
+      await page.route(
+        '**/blank',
+        route =>
+          route.fulfill({
+            contentType: 'text/html',
+            body: '<link rel="icon" href="data:,">',
+          }),
+        { times: 1 },
+      );
+      await page.goto('blank');
+      await page.evaluate(exchangeRows, rows);
+    },
+    async open(record) {
+      await owner.install(rowsWith(record));
+      await page.goto('.');
+      await expect(owner.byId('streak')).toBeVisible();
+    },
+    rows: () => page.evaluate(exchangeRows, {}),
+    async storedLogs() {
+      return Object.entries(await owner.rows())
+        .filter(([key]) => key.startsWith('logs/'))
+        .flatMap(([, text]) => JSON.parse(text).data);
+    },
+    /** Reloads as a person would: a moment after the last tap. */
+    async restart() {
+      await page.waitForTimeout(300);
+      await owner.rows();
+      await page.reload();
+    },
+
+    async startDay(program, day) {
+      await owner.goTo('Programs');
+      await owner.press(program);
+      await owner.press(`Start day ${day}`);
+    },
+    async nextUntil(name) {
+      await expect(button('Quit')).toBeVisible();
+      while (!(await button(name).isVisible())) {
+        await owner.press('Next');
+      }
+    },
+    async finishAndSave() {
+      await owner.nextUntil('Finish');
+      await owner.press('Finish');
+      await owner.press('Save');
+    },
+    async goHome() {
+      await owner.press('Back');
+      await owner.goTo('Home');
+    },
+    async typeFrequency(text) {
+      await owner.field('Frequency in hertz').fill(text);
+      await owner.field('Frequency in hertz').press('Enter');
+    },
+
+    async centerOf(locator) {
+      const { x, y, width, height } = await locator.boundingBox();
+      return { x: x + width / 2, y: y + height / 2 };
+    },
+    /** Real touch events. `touchEnd` lifts the given fingers, or all of them. */
+    async touch(type, ...touchPoints) {
+      touchscreen ??= await page.context().newCDPSession(page);
+      await touchscreen.send('Input.dispatchTouchEvent', { type, touchPoints });
+    },
+    async hold(name, meanwhile) {
+      await owner.touch('touchStart', await owner.centerOf(button(name)));
+      await meanwhile?.();
+      await owner.touch('touchEnd');
+    },
+    async tap(name, times = 1) {
+      for (let count = 0; count < times; count++) {
+        await owner.hold(name);
+      }
+    },
+    /** Drags the dial between two angles, clockwise from the top. */
+    async turnDial(from, to, steps) {
+      const dial = owner.slider('Frequency dial');
+      const { x, y } = await owner.centerOf(dial);
+      const radius = (await dial.boundingBox()).width * 0.4;
+      const at = degrees => ({
+        x: x + radius * Math.sin((degrees * Math.PI) / 180),
+        y: y - radius * Math.cos((degrees * Math.PI) / 180),
+      });
+      await owner.touch('touchStart', at(from));
+      for (let step = 1; step <= steps; step++) {
+        await owner.touch('touchMove', at(from + ((to - from) * step) / steps));
+      }
+      await owner.touch('touchEnd');
+    },
+
+    setVisibility: value =>
+      page.evaluate(state => {
+        Object.defineProperty(document, 'visibilityState', {
+          value: state,
+          configurable: true,
+        });
+        document.dispatchEvent(new Event('visibilitychange'));
+      }, value),
+    leaveApp: () => owner.setVisibility('hidden'),
+    returnToApp: () => owner.setVisibility('visible'),
+    async comeBackAt(time) {
+      await owner.leaveApp();
+      await page.clock.setSystemTime(time);
+      await owner.returnToApp();
+    },
+  };
+  return owner;
+}

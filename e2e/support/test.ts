@@ -1,0 +1,31 @@
+import { test as base, expect } from '@playwright/test';
+import { attachMicrophone } from './microphone';
+import { ownerOf } from './owner';
+
+export { expect };
+
+/** Every test also fails on a console message, or a request to another origin. */
+export const test = base.extend({
+  complaints: async ({ page, baseURL }, use) => {
+    const complaints = [];
+    page.on('console', message => complaints.push(message.text()));
+    page.on('pageerror', error => complaints.push(error.stack));
+    page.on('request', request => {
+      if (new URL(request.url()).origin !== new URL(baseURL).origin) {
+        complaints.push(`Request to ${request.url()}`);
+      }
+    });
+    await use(complaints);
+    expect(complaints).toEqual([]);
+  },
+  owner: ({ page, complaints: _ }, use) => use(ownerOf(page)),
+  microphone: async ({ page }, use) => use(await attachMicrophone(page)),
+  /** The pattern of each vibration so far. */
+  vibrations: async ({ page }, use) => {
+    await page.addInitScript(() => {
+      window.vibrations = [];
+      navigator.vibrate = pattern => window.vibrations.push(pattern);
+    });
+    await use(() => page.evaluate(() => window.vibrations));
+  },
+});

@@ -1,0 +1,119 @@
+import { expect } from '@playwright/test';
+import { freeLog, programLog, rowsWith } from '../../testing/logs';
+
+export const TODAY = '2027-03-18T17:20:00+01:00';
+
+export const A_FEW_WEEKS = [
+  ...[1, 2, 3, 4, 5].map(day =>
+    programLog(`2027-03-0${day + 2}`, {
+      programId: 'clicker',
+      day,
+      reps: 15,
+      clicks: 15,
+    }),
+  ),
+  freeLog('2027-03-10'),
+  programLog('2027-03-15', { programId: 'watch' }),
+  programLog('2027-03-16', { rating: 4 }),
+  freeLog('2027-03-16', { startedAt: '2027-03-16T20:05:00+01:00', clicks: 24 }),
+  programLog('2027-03-17', {
+    day: 2,
+    rating: 5,
+    note: 'Came flying across the kitchen. Cheese beats chicken.',
+  }),
+];
+
+/** Visits every screen and dialog, and calls `look` on each. */
+export async function tour(owner, dogName, look) {
+  const { page, press } = owner;
+  const see = async (name, sign) => {
+    await expect(sign).toBeVisible();
+    await page.evaluate(() => document.fonts.ready);
+    await page.waitForTimeout(name.match(/onboarding|dialog/) ? 700 : 100);
+    await look(name);
+  };
+  await page.clock.setSystemTime(TODAY);
+
+  await page.goto('.');
+  await see('onboarding-1', owner.button('Next'));
+  await press('Next');
+  await see('onboarding-2', owner.button('Next'));
+  await press('Next');
+  await owner.field("Dog's name").fill(dogName);
+  await see('onboarding-3', owner.button('Get started'));
+  await press('Get started');
+  await see('home-empty', owner.byId('streak'));
+  await press('History');
+  await see('history-empty', owner.text('No sessions yet.'));
+
+  await owner.open({ dogName, logs: A_FEW_WEEKS });
+  await see('home', owner.byId('streak'));
+  await press('History');
+  await see('history', owner.button('Next month'));
+  await press('Tuesday,? 16 March');
+  await owner.button('Show all dates').scrollIntoViewIfNeeded();
+  await see('history-day', owner.byId('log-row').first());
+  await press('Back');
+  await press('Settings');
+  await see('settings', owner.toggle('Haptics'));
+  await press('Delete all data');
+  await see('delete-dialog', page.getByRole('dialog'));
+  await owner.answer('Cancel');
+  await press('Back');
+
+  await owner.goTo('Whistle');
+  await see('whistle', owner.button('Play whistle'));
+  await press('Recall');
+  await press('Add to favorites');
+  await owner.hold('Play whistle', () =>
+    see('whistle-pulse', owner.text('Sounding')),
+  );
+  await owner.radio('Sweep').click();
+  await owner.typeFrequency('30k');
+  await press('Add to favorites');
+  await see('whistle-sweep', owner.byId('high-frequency-banner'));
+  await owner.goTo('Clicker');
+  await owner.tap('Click', 7);
+  await see('clicker', owner.byId('click-count'));
+
+  await owner.goTo('Programs');
+  await see('programs', owner.button('Watch me'));
+  await press('Whistle recall');
+  await see('program', owner.button('Start day 1'));
+  await press('Start day 3');
+  await see('session-coach', owner.button('Quit'));
+  await owner.nextUntil('Play whistle');
+  await owner.tap('Play whistle', 3);
+  await expect(owner.text('Sounding')).toBeHidden();
+  await see('session-set', owner.button('Play whistle'));
+  await press('Next');
+  await see('session-rest', page.getByRole('timer'));
+  await press('Pause');
+  await see('session-paused', owner.button('Resume'));
+  await press('Quit');
+  await see('quit-dialog', page.getByRole('dialog'));
+  await owner.answer('Keep training');
+  await owner.nextUntil('Finish');
+  await press('Finish');
+  await owner.radio('4 stars').click();
+  await see('summary', owner.button('Save'));
+  await press('Save');
+  await owner.goHome();
+  await see('home-trained', owner.text('Trained today'));
+
+  await owner.install({ ...rowsWith({ dogName }), rounds: '{"vers' });
+  await page.goto('.');
+  await see('damage', owner.button('OK'));
+  await owner.install({ rounds: '{"version":2}' });
+  await page.goto('.');
+  await see('newer', owner.text('Please update the app'));
+}
+
+/** Sets the browser's font size, which stands in for the phone's text size. */
+export async function setTextScale(page, scale) {
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Page.enable');
+  await browser.send('Page.setFontSizes', {
+    fontSizes: { standard: 16 * scale },
+  });
+}

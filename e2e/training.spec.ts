@@ -1,0 +1,190 @@
+import { PROGRAMS } from '../src/store/programs';
+import { programLog } from '../testing/logs';
+import { expect, test } from './support/test';
+
+const NOON = '2027-03-02T12:00:00+01:00';
+
+test.beforeEach(({ page }) => page.clock.install({ time: NOON }));
+
+test('a first launch leads to an empty Home, once', async ({ owner, page }) => {
+  await page.goto('.');
+  await owner.press('Next');
+  await owner.press('Next');
+  await owner.field("Dog's name").fill('x'.repeat(31));
+  await owner.press('Get started');
+  await expect(owner.text('1 character too long')).toBeVisible();
+  await owner.field("Dog's name").fill('  Biscuit ');
+  await owner.press('Get started');
+  await expect(owner.text('Start your first program.')).toBeVisible();
+
+  await owner.restart();
+  await expect(owner.byId('streak')).toHaveText('0');
+  await owner.press('Train day 1');
+  await expect(owner.text('take Biscuit to a quiet room')).toBeVisible();
+});
+
+test('day 1 is logged, starts a streak, and day 2 waits for tomorrow', async ({
+  owner,
+}) => {
+  await owner.open();
+  await owner.startDay('Whistle recall', 1);
+  await owner.nextUntil('−1 rep');
+  await owner.tap('Play whistle', 6);
+  await owner.press('−1 rep');
+  await owner.press('Next');
+  await owner.press('Back');
+  await expect(owner.byId('rep-count')).toHaveText('5 of 5');
+  await owner.nextUntil('Finish');
+  await owner.press('Finish');
+  await owner.radio('4 stars').click();
+  await owner.field('Note').fill('Loved the cheese');
+  await owner.press('Save');
+  await expect(owner.button('Start day 2')).toBeDisabled();
+  await expect(owner.button('Start day 1')).toBeEnabled();
+
+  await owner.restart();
+  await expect(owner.byId('streak')).toHaveText('1');
+  await expect(owner.text('Day 2 opens tomorrow')).toBeVisible();
+  await expect(owner.button('Repeat day 1')).toBeVisible();
+  await owner.press('History');
+  await expect(owner.byId('log-row')).toHaveText([
+    /Whistle recall★★★★☆Day 1.*12:00.*5 repsLoved the cheese/,
+  ]);
+  await owner.press('Back');
+
+  await owner.comeBackAt('2027-03-03T07:00:00+01:00');
+  await expect(owner.button('Train day 2')).toBeVisible();
+  await expect(owner.byId('streak')).toHaveText('1');
+  await expect(owner.text('Not trained yet today')).toBeVisible();
+  await owner.comeBackAt('2027-03-04T07:00:00+01:00');
+  await expect(owner.byId('streak')).toHaveText('0');
+});
+
+test('all twenty days play to their end', async ({ owner, page }) => {
+  test.slow();
+  await owner.open();
+  const PADS = { reps: '+1 rep', whistle: 'Play whistle', clicker: 'Click' };
+  const expected = [];
+  for (const { id, days } of Object.values(PROGRAMS)) {
+    for (const [index, { steps }] of days.entries()) {
+      await owner.comeBackAt(Date.parse(NOON) + expected.length * 86_400_000);
+      await owner.press(`Train day ${index + 1}`);
+      for (const step of steps) {
+        const opening = step.text
+          .split('\n')[0]
+          .replace(/\{dog\}/gi, 'Biscuit');
+        await expect(owner.text(opening)).toBeVisible();
+        if (step.kind === 'pause') {
+          await page.clock.fastForward(step.pauseSec * 1000);
+          await expect(page.getByRole('timer')).toContainText('0:00');
+        } else if (step.kind !== 'coach') {
+          await owner.tap(PADS[step.kind], step.targetReps ?? 1);
+        }
+        await owner.press(step === steps.at(-1) ? 'Finish' : 'Next');
+      }
+      await owner.press('Save');
+      await owner.goHome();
+      const reps = steps.reduce((sum, step) => sum + (step.targetReps ?? 0), 0);
+      expected.push({ programId: id, day: index + 1, reps });
+    }
+  }
+  await owner.restart();
+  await expect(owner.byId('streak')).toHaveText('20');
+  await expect(owner.text('Every program is done')).toBeVisible();
+  expect(await owner.storedLogs()).toMatchObject(expected);
+});
+
+test('quitting asks first, and saves nothing', async ({ owner }) => {
+  await owner.open();
+  await owner.press('Train day 1');
+  await owner.nextUntil('Finish');
+  await owner.press('Quit');
+  await owner.answer('Keep training');
+  await owner.press('Quit');
+  await owner.answer('Quit without saving');
+  await expect(owner.byId('streak')).toHaveText('0');
+  await owner.restart();
+  expect(await owner.storedLogs()).toEqual([]);
+});
+
+test('double taps on Finish and Save give one log', async ({ owner }) => {
+  await owner.open();
+  await owner.startDay('Watch me', 1);
+  await owner.nextUntil('Finish');
+  await owner.button('Finish').dblclick();
+  await owner.button('Save').dblclick();
+  await expect(owner.button('Start day 1')).toBeVisible();
+  await owner.restart();
+  expect(await owner.storedLogs()).toHaveLength(1);
+});
+
+test('a session across midnight counts for its first date, even if the app closes on the summary', async ({
+  owner,
+  page,
+}) => {
+  await page.clock.setSystemTime('2027-03-02T23:58:00+01:00');
+  await owner.open();
+  await owner.press('Train day 1');
+  await page.clock.fastForward('05:00');
+  await owner.nextUntil('Finish');
+  await owner.press('Finish');
+  await owner.restart();
+  await expect(owner.button('Train day 2')).toBeVisible();
+  expect(await owner.storedLogs()).toMatchObject([{ date: '2027-03-02' }]);
+});
+
+test('a pause waits while the app is away, and ends once, in silence', async ({
+  owner,
+  page,
+  vibrations,
+  microphone,
+}) => {
+  await owner.open();
+  await owner.startDay('Watch me', 1);
+  await owner.nextUntil('+1 rep');
+  await owner.press('Next');
+  await page.clock.fastForward(20_000);
+  await owner.leaveApp();
+  await page.clock.fastForward(30_000);
+  await owner.returnToApp();
+  await owner.press('Resume');
+  await expect(page.getByRole('timer')).toHaveText(/^0:(10|0[1-9])Resting/);
+  expect(await vibrations()).toEqual([]);
+
+  const samples = await microphone.record(() => page.clock.fastForward(40_000));
+  await expect(page.getByRole('timer')).toContainText('0:00');
+  await owner.press('Pause');
+  await owner.press('Resume');
+  await owner.press('Next');
+  await owner.press('Back');
+  await page.clock.runFor(1000);
+  expect(await vibrations()).toHaveLength(1);
+  expect(samples.every(value => value === 0)).toBe(true);
+
+  await owner.press('Pause');
+  await page.clock.fastForward('10:00');
+  await owner.finishAndSave();
+  await owner.restart();
+  const [{ durationSec }] = await owner.storedLogs();
+  expect(durationSec).toBeGreaterThanOrEqual(61);
+  expect(durationSec).toBeLessThan(90);
+});
+
+test('a reset asks first, reopens day 1, and keeps the streak', async ({
+  owner,
+}) => {
+  await owner.open({
+    logs: [programLog('2027-03-01'), programLog('2027-03-02', { day: 2 })],
+  });
+  await owner.goTo('Programs');
+  await owner.press('Whistle recall');
+  await owner.press('Reset program');
+  await owner.answer('Cancel');
+  await expect(owner.button('Start day 2')).toBeEnabled();
+  await owner.press('Reset program');
+  await owner.answer('Reset');
+  await expect(owner.button('Start day 2')).toBeDisabled();
+  await owner.restart();
+  await expect(owner.button('Train day 1')).toBeVisible();
+  await expect(owner.byId('streak')).toHaveText('2');
+});

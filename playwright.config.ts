@@ -1,0 +1,26 @@
+import { defineConfig } from '@playwright/test';
+import { findBrowser } from './scripts/find-browser';
+
+const port = Number(process.env.TEST_PORT ?? 4719);
+const baseURL = `http://127.0.0.1:${port}/some/folder/`;
+
+export default defineConfig({
+  testDir: 'e2e',
+  forbidOnly: true,
+  fullyParallel: true,
+  // Sound is recorded as it plays, and needs a core to spare.
+  workers: '50%',
+  timeout: 120_000,
+  expect: { timeout: 10_000 },
+  reporter: 'list',
+  use: {
+    baseURL,
+    actionTimeout: 15_000,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    locale: 'en-GB',
+    timezoneId: 'Europe/Berlin',
+    launchOptions: { executablePath: findBrowser(), args: ['--disable-quic'] },
+  },
+  webServer: { command: `node e2e/support/serve.mjs ${port}`, url: baseURL },
+});
