@@ -61,8 +61,8 @@ export function SettingsScreen() {
           onPress={() => setAsking(true)}
         />
         <Text variant="small" color="muted" center>
-          Version {version}. No account, ads or tracking: your record is kept
-          only on this device.
+          Version {version}. No account, ads or tracking: the app sends nothing
+          anywhere.
         </Text>
       </Scroll>
       {asking && (

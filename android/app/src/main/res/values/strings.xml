@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">DogTrainingToolkit</string>
+    <string name="app_name">Dog Training</string>
 </resources>

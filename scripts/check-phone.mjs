@@ -1,0 +1,118 @@
+// What can be checked of the phone builds without Apple's or Google's SDK.
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import {
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+} from 'node:fs';
+
+const OUT = 'dist/phone';
+const MOST_BYTECODE = 3_500_000;
+const HERMESC = {
+  'linux-x64': 'linux64-bin/hermesc',
+  'darwin-x64': 'osx-bin/hermesc',
+  'darwin-arm64': 'osx-bin/hermesc',
+  'win32-x64': 'win64-bin/hermesc.exe',
+}[`${process.platform}-${process.arch}`];
+
+const run = (command, ...args) =>
+  execFileSync(command, args, { encoding: 'utf8', maxBuffer: Infinity });
+const node = (script, ...args) =>
+  run(process.execPath, `node_modules/react-native/${script}`, ...args);
+const read = path => readFileSync(path, 'utf8');
+const filesIn = folder =>
+  readdirSync(folder, { recursive: true }).map(name => `${folder}/${name}`);
+const { version, dependencies } = JSON.parse(read('package.json'));
+
+rmSync(OUT, { recursive: true, force: true });
+mkdirSync(OUT, { recursive: true });
+
+const linked = JSON.parse(node('cli.js', 'config')).dependencies;
+const native = Object.keys(dependencies).filter(
+  name =>
+    name !== 'react-native' &&
+    readdirSync(`node_modules/${name}`).some(file => file.endsWith('.podspec')),
+);
+for (const name of native) {
+  const { ios, android } = linked[name]?.platforms ?? {};
+  assert(ios && android, `${name} is not linked on both platforms`);
+}
+console.log(`Autolinking: ${native.length} native libraries`);
+
+const permissions = [
+  'android/app/src/main',
+  ...Object.values(linked).map(({ platforms }) => platforms.android.sourceDir),
+]
+  .flatMap(filesIn)
+  .filter(path => /AndroidManifest\w*\.xml$/.test(path))
+  .flatMap(path => read(path).match(/(?<=android\.permission\.)\w+/g) ?? []);
+assert.deepEqual([...new Set(permissions)], ['VIBRATE']);
+assert.doesNotMatch(
+  read('ios/DogTrainingToolkit/Info.plist'),
+  /UsageDescription/,
+);
+assert(read('android/app/build.gradle').includes(`versionName "${version}"`));
+assert(
+  read('ios/DogTrainingToolkit.xcodeproj/project.pbxproj').includes(
+    `MARKETING_VERSION = ${version};`,
+  ),
+);
+console.log(`Projects: version ${version}, vibration is the only permission`);
+
+for (const platform of ['android', 'ios']) {
+  const generated = `${OUT}/codegen-${platform}`;
+  node(
+    'scripts/generate-codegen-artifacts.js',
+    '-p',
+    '.',
+    '-t',
+    platform,
+    '-o',
+    generated,
+  );
+  assert(
+    filesIn(generated).some(path => /rnaudioapi/i.test(path)),
+    `Codegen made nothing for ${platform}`,
+  );
+
+  const bundle = `${OUT}/${platform}.js`;
+  node(
+    'cli.js',
+    'bundle',
+    '--platform',
+    platform,
+    '--dev',
+    'false',
+    '--minify',
+    'false',
+    '--entry-file',
+    'index.js',
+    '--bundle-output',
+    bundle,
+    '--assets-dest',
+    `${OUT}/assets-${platform}`,
+  );
+  if (!HERMESC) {
+    console.log(
+      `${platform}: bundled; no bytecode, as hermesc is not built for this processor`,
+    );
+    continue;
+  }
+  const bytecode = `${OUT}/${platform}.hbc`;
+  run(
+    `node_modules/hermes-compiler/hermesc/${HERMESC}`,
+    '-O',
+    '-w',
+    '-output-source-map',
+    '-emit-binary',
+    '-out',
+    bytecode,
+    bundle,
+  );
+  const { size } = statSync(bytecode);
+  console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB of Hermes bytecode`);
+  assert(size <= MOST_BYTECODE, 'The bytecode is over its 3.5 MB budget');
+}
