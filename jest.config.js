@@ -1,5 +1,6 @@
 const ES_MODULES = [
   '(jest-)?react-native[^/]*',
+  '@badrap',
   '@react-native[^/]*',
   '@react-navigation',
   '@reduxjs',
@@ -21,5 +22,6 @@ module.exports = {
   moduleNameMapper: {
     '^react-native-audio-api$': '<rootDir>/testing/phoneAudio.ts',
   },
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES.join('|')})/)`],
 };

@@ -26,7 +26,9 @@ export async function launch(device = faultyStorage()) {
     },
     /** Kills the app, and opens it on whatever had reached the disk. */
     restart() {
+      const now = Date.now();
       jest.clearAllTimers();
+      jest.setSystemTime(now);
       return launch(faultyStorage(device.rows));
     },
   };

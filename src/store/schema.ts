@@ -1,4 +1,4 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 import type { CalendarDay } from '../utils/calendarDay';
 import { MAX_HZ, MIN_HZ } from '../utils/frequencyScale';
 import { MAX_PULSE_MS, MIN_PULSE_MS, TONE_MODES } from '../utils/tone';
@@ -8,22 +8,25 @@ import { DAYS_PER_PROGRAM, PROGRAM_IDS } from './programs';
 // them changes the stored format: see docs/storage.md.
 
 const whole = (least: number, most = Number.MAX_SAFE_INTEGER) =>
-  v.custom<number>(
-    value =>
-      Number.isInteger(value) &&
-      (value as number) >= least &&
-      (value as number) <= most,
-  );
+  v
+    .number()
+    .assert(
+      value => Number.isInteger(value) && value >= least && value <= most,
+    );
 
-const textLike = <Text extends string>(pattern: RegExp) =>
-  v.custom<Text>(value => typeof value === 'string' && pattern.test(value));
+const oneOf = <Word extends string>(words: readonly Word[]) =>
+  v.union(...words.map(word => v.literal(word)));
 
-const programId = v.picklist(PROGRAM_IDS);
+const DAY = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
+const INSTANT =
+  /^\d{4}-\d\d-\d\dT([01]\d|2[0-3])(:[0-5]\d){2}(Z|[+-]\d\d:\d\d)$/;
+
+const programId = oneOf(PROGRAM_IDS);
 
 const everyLog = {
   id: v.string(),
-  date: textLike<CalendarDay>(v.ISO_DATE_REGEX),
-  startedAt: textLike(v.ISO_TIMESTAMP_REGEX),
+  date: v.string().assert((text): text is CalendarDay => DAY.test(text)),
+  startedAt: v.string().assert(text => INSTANT.test(text)),
   durationSec: whole(0),
   clicks: whole(0),
 };
@@ -38,43 +41,41 @@ const programLog = v.object({
   /** How many times the program had been reset when this was trained. */
   round: whole(0),
   reps: whole(0),
-  rating: v.nullable(whole(1, BEST_RATING)),
+  rating: whole(1, BEST_RATING).nullable(),
   note: v.string(),
 });
 
 const freeLog = v.object({ kind: v.literal('free'), ...everyLog });
 
-export const logSchema = v.union([programLog, freeLog]);
+export const logSchema = v.union(programLog, freeLog);
 
-export const roundsSchema = v.pipe(
-  // To valibot an array is a record too, but a reset could not be saved in one.
-  v.custom<object>(value => !Array.isArray(value)),
-  v.record(programId, whole(0)),
-);
+export const roundsSchema = v
+  .record(whole(0))
+  .assert(rounds => Object.keys(rounds).every(id => programId.try(id).ok));
 
 export const settingsSchema = v.object({
   dogName: v.string(),
-  volumeCap: v.pipe(v.number(), v.minValue(0), v.maxValue(1)),
+  volumeCap: v.number().assert(cap => cap >= 0 && cap <= 1),
   haptics: v.boolean(),
   onboarded: v.boolean(),
 });
 
 const tone = v.object({
-  mode: v.picklist(TONE_MODES),
+  mode: oneOf(TONE_MODES),
   freqHz: whole(MIN_HZ, MAX_HZ),
-  sweepToHz: v.nullable(whole(MIN_HZ, MAX_HZ)),
+  sweepToHz: whole(MIN_HZ, MAX_HZ).nullable(),
   pulseOnMs: whole(MIN_PULSE_MS, MAX_PULSE_MS),
   pulseOffMs: whole(MIN_PULSE_MS, MAX_PULSE_MS),
 });
 
 export const whistleSchema = v.object({
   tone,
-  trigger: v.picklist(['hold', 'toggle']),
+  trigger: oneOf(['hold', 'toggle']),
   favorites: v.array(tone),
 });
 
-export type ProgramLog = v.InferOutput<typeof programLog>;
-export type Log = v.InferOutput<typeof logSchema>;
-export type Rounds = v.InferOutput<typeof roundsSchema>;
-export type Settings = v.InferOutput<typeof settingsSchema>;
-export type Whistle = v.InferOutput<typeof whistleSchema>;
+export type ProgramLog = v.Infer<typeof programLog>;
+export type Log = v.Infer<typeof logSchema>;
+export type Rounds = v.Infer<typeof roundsSchema>;
+export type Settings = v.Infer<typeof settingsSchema>;
+export type Whistle = v.Infer<typeof whistleSchema>;

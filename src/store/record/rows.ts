@@ -1,6 +1,5 @@
-import * as v from 'valibot';
+import * as v from '@badrap/valita';
 import {
-  type Log,
   logSchema,
   roundsSchema,
   type Settings,
@@ -47,15 +46,18 @@ function parsed(text: string): unknown {
   }
 }
 
+const fits = <Data>(schema: v.Type<Data>, value: unknown): value is Data =>
+  schema.try(value, { mode: 'passthrough' }).ok;
+
 const envelope = v.object({
   version: v.number(),
-  data: v.optional(v.unknown()),
+  data: v.unknown().optional(),
 });
 
 /** A row's data, or undefined if the row is not in this format. */
 function unwrap(text: string) {
   const row = parsed(text);
-  if (!v.is(envelope, row)) {
+  if (!fits(envelope, row)) {
     return undefined;
   }
   if (row.version > FORMAT_VERSION) {
@@ -64,20 +66,14 @@ function unwrap(text: string) {
   return row.version === FORMAT_VERSION ? row.data : undefined;
 }
 
-const isLog = (value: unknown): value is Log => v.is(logSchema, value);
-
 /** Rebuilds the state from whatever is sound, and names the damaged rows. */
 export function decodeRows(rows: Map<string, string>) {
   const data = new Map([...rows].map(([key, text]) => [key, unwrap(text)]));
   const damaged: string[] = [];
 
-  function read<Data>(
-    key: string,
-    schema: v.GenericSchema<Data>,
-    otherwise: Data,
-  ) {
+  function read<Data>(key: string, schema: v.Type<Data>, otherwise: Data) {
     const value = data.get(key);
-    if (v.is(schema, value)) {
+    if (fits(schema, value)) {
       return value;
     }
     if (data.has(key)) {
@@ -90,7 +86,9 @@ export function decodeRows(rows: Map<string, string>) {
   for (const [key, value] of data) {
     const number = Number(PAGE_KEY.exec(key)?.[1]);
     if (number) {
-      const logs = Array.isArray(value) ? value.filter(isLog) : [];
+      const logs = Array.isArray(value)
+        ? value.filter(log => fits(logSchema, log))
+        : [];
       if (!Array.isArray(value) || logs.length < value.length) {
         damaged.push(key);
       }
