@@ -14,7 +14,10 @@ test('a recall step plays four pips at 5,700 Hz, under the cap', async ({
   await owner.open({ volumeCap: 0.3 });
   await owner.startDay('Whistle recall', 1);
   await owner.nextUntil('Play whistle');
-  const samples = await microphone.record(() => owner.tap('Play whistle'), 1.4);
+  const samples = await microphone.record(
+    () => owner.tap('Play whistle').then(() => owner.press('Next')),
+    1.4,
+  );
   const pips = burstsOf(samples);
   expect(pips.map(({ start }) => start - pips[0].start)).toEqual([
     0, 12_000, 24_000, 36_000,

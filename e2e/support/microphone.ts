@@ -1,11 +1,15 @@
-/** Runs in the page: records every sample that reaches the speakers. */
-function tapSpeakers() {
-  const worklet = `registerProcessor('tap', class extends AudioWorkletProcessor {
+const EVERY_SAMPLE = `registerProcessor('tap', class extends AudioWorkletProcessor {
     process([[samples]]) {
-      this.port.postMessage({ frame: currentFrame, samples: samples ?? new Float32Array(128) });
+      this.port.postMessage({ samples: samples ?? new Float32Array(128) });
       return true;
     }
   })`;
+
+/**
+ * Runs in the page: feeds what reaches the speakers to a worklet named `tap`,
+ * and collects its messages in `window.heard`.
+ */
+export function tapSpeakers(worklet) {
   const connect = AudioNode.prototype.connect;
   window.heard = [];
   window.AudioContext = class extends AudioContext {
@@ -32,7 +36,7 @@ function tapSpeakers() {
 }
 
 export async function attachMicrophone(page) {
-  await page.addInitScript(tapSpeakers);
+  await page.addInitScript(tapSpeakers, EVERY_SAMPLE);
 
   /** Waits on the audio clock, which a busy machine cannot hurry. */
   const listen = seconds =>

@@ -6,7 +6,7 @@ export { expect };
 
 /** Every test also fails on a console message, or a request to another origin. */
 export const test = base.extend({
-  complaints: async ({ page, baseURL }, use) => {
+  complaints: async ({ page, baseURL }, provide) => {
     const complaints = [];
     page.on('console', message => complaints.push(message.text()));
     page.on('pageerror', error => complaints.push(error.stack));
@@ -15,17 +15,18 @@ export const test = base.extend({
         complaints.push(`Request to ${request.url()}`);
       }
     });
-    await use(complaints);
+    await provide(complaints);
     expect(complaints).toEqual([]);
   },
-  owner: ({ page, complaints: _ }, use) => use(ownerOf(page)),
-  microphone: async ({ page }, use) => use(await attachMicrophone(page)),
+  owner: ({ page, complaints: _ }, provide) => provide(ownerOf(page)),
+  microphone: async ({ page }, provide) =>
+    provide(await attachMicrophone(page)),
   /** The pattern of each vibration so far. */
-  vibrations: async ({ page }, use) => {
+  vibrations: async ({ page }, provide) => {
     await page.addInitScript(() => {
       window.vibrations = [];
       navigator.vibrate = pattern => window.vibrations.push(pattern);
     });
-    await use(() => page.evaluate(() => window.vibrations));
+    await provide(() => page.evaluate(() => window.vibrations));
   },
 });

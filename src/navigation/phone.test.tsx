@@ -122,7 +122,7 @@ test('a screen reader can click, whistle and turn the dial', async () => {
   expect(display.awake).toBe(false);
   await byScreenReader(screen.getByLabelText('Frequency dial'), 'increment');
   await byScreenReader(button(/^Play whistle.*2.1 kHz steady/), 'activate');
-  await byScreenReader(button(/^Play whistle.*Sounding/), 'activate');
+  await byScreenReader(button(/Play whistle.*Sounding/), 'activate');
   expect(
     phone.contexts[0].sources.slice(-2).map(source => source.loop),
   ).toEqual([false, true]);

@@ -18,6 +18,8 @@ export function Slider({
         <NativeSlider
           minimumValue={1}
           maximumValue={2}
+          // Left alone, Android has only 128 positions.
+          step={0.001}
           value={rest.position + 1}
           onValueChange={value => onMove(value - 1)}
           tapToSeek

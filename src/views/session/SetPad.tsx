@@ -37,8 +37,6 @@ export function SetPad({ step, count, sound, onPress, onTakeBack }: Props) {
   useEffect(() => {
     if (kind === 'whistle') {
       sound.prepareSignal(RECALL_SIGNAL);
-      // The next step has no amber pad to show that it is still sounding.
-      return () => sound.stop();
     }
   }, [kind, sound]);
 
