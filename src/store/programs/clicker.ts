@@ -44,7 +44,7 @@ export const clicker: Program = {
         ),
         coach(
           'That is the foundation',
-          'Show your empty hands and say “all done”.\n\nUntil tomorrow, never click to call {dog} or to get attention. The click only says “that earned a treat”.',
+          'Show your empty hands and say “all done”.\n\nNever click to call {dog} or to get attention. The click only says “that earned a treat”.',
         ),
       ],
     },

@@ -22,7 +22,7 @@ export const recall: Program = {
         ),
         coach(
           'Whistle, then feed',
-          'Stand at arm’s length, with the phone out on your far side. Tap once for four pips. When they end, reach for a treat and give it.\n\n{Dog} need not do anything yet. Every whistle earns food.',
+          'Stand at arm’s length, and hold the phone out away from {dog}. Tap once for four pips. When they end, reach for a treat and give it.\n\n{Dog} need not do anything yet. Every whistle earns food.',
         ),
         whistles(
           5,

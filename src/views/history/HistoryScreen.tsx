@@ -42,7 +42,15 @@ export function HistoryScreen() {
         windowSize={5}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
-          <Column gap="s">
+          <Column gap="m">
+            {history.length === 0 && (
+              <Message
+                scene="history"
+                size={96}
+                title="No sessions yet."
+                text="Each day that you train appears here."
+              />
+            )}
             <Figures
               figures={{
                 'Current streak': countOf(current, 'day'),
@@ -53,20 +61,11 @@ export function HistoryScreen() {
           </Column>
         }
         ListEmptyComponent={
-          <Column style={styles.empty}>
-            {chosen ? (
-              <Text color="muted" center>
-                No sessions on {fullDate(chosen)}.
-              </Text>
-            ) : (
-              <Message
-                scene="history"
-                size={96}
-                title="No sessions yet."
-                text="Each day that you train appears here."
-              />
-            )}
-          </Column>
+          chosen && (
+            <Text color="muted" center style={styles.empty}>
+              No sessions on {fullDate(chosen)}.
+            </Text>
+          )
         }
         ListFooterComponent={
           chosen && (

@@ -9,7 +9,9 @@ import { Drawing } from '../drawings/Drawing';
 import { useDogText } from '../hooks/useDogText';
 import { useRoom } from '../hooks/useRoom';
 
-export function Coaching({ lesson, step }: { lesson: Lesson; step: Step }) {
+type Props = { lesson: Lesson; step: Step; next?: Step };
+
+export function Coaching({ lesson, step, next }: Props) {
   const say = useDogText();
   const { short, largeText } = useRoom();
   const title = say(step.title);
@@ -40,6 +42,11 @@ export function Coaching({ lesson, step }: { lesson: Lesson; step: Step }) {
           </Text>
         ))}
       </Column>
+      {step.kind === 'coach' && next && 'targetReps' in next && (
+        <Text variant="label" color="green">
+          Tap Next when you are ready to try it.
+        </Text>
+      )}
       {step.kind === 'coach' && !short && !largeText && (
         <Column style={styles.drawing}>
           <Drawing scene={lesson.programId} size={180} />

@@ -120,11 +120,11 @@ export function Player({ lesson, onFinish }: Props) {
         </>
       }
     >
-      <Coaching lesson={lesson} step={step} />
+      <Coaching lesson={lesson} step={step} next={steps[session.index + 1]} />
       {quitting && (
         <ConfirmDialog
           title="Quit this session?"
-          message="Nothing will be saved. To stop early and still log it, tap Next through to the end."
+          message="Nothing will be saved. To log it, tap Next to the end."
           confirmLabel="Quit without saving"
           cancelLabel="Keep training"
           onConfirm={() => navigation.dispatch(quitting)}

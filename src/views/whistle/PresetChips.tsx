@@ -21,7 +21,7 @@ export function PresetChips({ favorites, currentName, onChoose }: Props) {
       role="group"
       aria-label="Favorites and presets"
       keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
+
       style={styles.strip}
       contentContainerStyle={styles.chips}
     >
