@@ -4,7 +4,7 @@ import { stampOf } from '../utils/calendarDay';
 import { allDataDeleted, clicksLogged } from './events';
 import type { Thunk } from './store';
 
-export const FEWEST_CLICKS_LOGGED = 10;
+const FEWEST_CLICKS_LOGGED = 10;
 
 /** A longer gap between clicks is a break, and no part of the duration. */
 const LONGEST_GAP_MS = 120_000;

@@ -18,8 +18,6 @@ export const stampOf = (instant: Date) => ({
   startedAt: formatISO(instant),
 });
 
-export type Stamp = ReturnType<typeof stampOf>;
-
 export const utcMidnight = (day: CalendarDay) =>
   Date.UTC(+day.slice(0, 4), +day.slice(5, 7) - 1, +day.slice(8, 10));
 

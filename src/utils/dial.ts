@@ -1,7 +1,7 @@
 import { clamp } from './clamp';
 
 /** The dial turns through three quarters of a circle, open at the bottom. */
-export const DIAL_DEGREES = 270;
+const DIAL_DEGREES = 270;
 
 /** Degrees clockwise from the top, for a position from 0 to 1. */
 export const angleOfPosition = (position: number) =>

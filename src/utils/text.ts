@@ -1,14 +1,14 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 
-export const NAME_LIMIT = 30;
-export const NOTE_LIMIT = 500;
+const NAME_LIMIT = 30;
+const NOTE_LIMIT = 500;
 
 // The longest emoji takes 15 code units. A letter under a heap of accents is
 // one character of any size, so size is bounded too, which keeps rows small.
 const MOST_UNITS_PER_CHARACTER = 16;
 
 /** Why this text is too long, counting characters as people see them. */
-export function lengthProblem(text: string, limit: number) {
+function lengthProblem(text: string, limit: number) {
   if (text.length > limit * MOST_UNITS_PER_CHARACTER) {
     return `This is far too long. The limit is ${limit} characters.`;
   }

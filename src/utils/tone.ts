@@ -25,7 +25,7 @@ export const DEFAULT_TONE: Tone = {
 export const sweepEndHz = ({ freqHz, sweepToHz }: Tone) =>
   sweepToHz ?? Math.round(freqHz * 1.5 > MAX_HZ ? freqHz / 1.5 : freqHz * 1.5);
 
-export const highestHz = (tone: Tone) =>
+const highestHz = (tone: Tone) =>
   tone.mode === 'sweep' ? Math.max(tone.freqHz, sweepEndHz(tone)) : tone.freqHz;
 
 /** `5.7 kHz pulse`. Two tones share a name only when they sound the same. */

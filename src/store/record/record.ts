@@ -76,5 +76,3 @@ export async function openRecord(device: StorageDevice) {
     },
   };
 }
-
-export type OpenRecord = Awaited<ReturnType<typeof openRecord>>;

@@ -15,14 +15,14 @@ export type DayStatus =
   | { state: 'done' | 'open' | 'locked' }
   | { state: 'waiting'; opensOn: CalendarDay };
 
-export type Progress = {
+type Progress = {
   /** Rises with each reset. Only this round's logs count as progress. */
   round: number;
   days: DayStatus[];
   daysDone: number;
 };
 
-export type AllProgress = Record<ProgramId, Progress>;
+type AllProgress = Record<ProgramId, Progress>;
 
 function statusAfter(dayBefore: ProgramLog[], today: CalendarDay): DayStatus {
   const [first] = dayBefore;

@@ -18,7 +18,7 @@ export type Session = {
   rested: number[];
 };
 
-export type SessionEvent =
+type SessionEvent =
   | { type: 'padPressed' | 'repTakenBack' | 'restEnded' }
   | { type: 'paused' | 'resumed'; now: number }
   | { type: 'moved'; by: 1 | -1; now: number };

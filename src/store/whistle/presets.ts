@@ -21,7 +21,7 @@ const gentle = tone({ mode: 'pulse', freqHz: 2000 });
 
 // Dogs hear best near 8 kHz. Phone speakers are weak below about 500 Hz and
 // above about 15 kHz.
-export const PRESETS = [
+const PRESETS = [
   { name: 'Recall', tone: recall },
   { name: 'Stop', tone: tone({ freqHz: 5700 }) },
   { name: 'Gentle', tone: gentle },

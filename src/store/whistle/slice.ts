@@ -3,7 +3,7 @@ import { DEFAULT_TONE, soundsSame, type Tone } from '../../utils/tone';
 import { allDataDeleted } from '../events';
 import type { Whistle } from '../schema';
 
-export const MOST_FAVORITES = 5;
+const MOST_FAVORITES = 5;
 
 const initialState: Whistle = {
   tone: DEFAULT_TONE,

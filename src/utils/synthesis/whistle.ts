@@ -4,7 +4,7 @@ import { framesIn, risingFade } from './fade';
 type Samples = Float32Array<ArrayBuffer>;
 
 /** Samples that play once from the start, then repeat from `loopStart` on. */
-export type Loop = { samples: Samples; loopStart: number };
+type Loop = { samples: Samples; loopStart: number };
 
 const SHORTEST_LOOP = 1024;
 

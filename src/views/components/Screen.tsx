@@ -7,7 +7,7 @@ const ABOVE_TABS: Edge[] = ['top', 'left', 'right'];
 
 type Props = {
   header?: ReactNode;
-  /** Stays under the thumb, and above the keyboard. */
+  /** Stays under the thumb. It rises above the keyboard, except in a tab. */
   footer?: ReactNode;
   /** The tab bar already keeps clear of the home bar. */
   inTab?: boolean;
@@ -16,14 +16,16 @@ type Props = {
 
 export function Screen({ header, footer, inTab, children }: Props) {
   const styles = useStyles();
+  const foot = footer && <View style={styles.footer}>{footer}</View>;
   return (
     <SafeAreaView edges={inTab ? ABOVE_TABS : undefined} style={styles.screen}>
       {/* Drawn edge to edge, Android no longer resizes for the keyboard either. */}
       <KeyboardAvoidingView behavior="padding" style={styles.screen}>
         {header}
         {children}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {!inTab && foot}
       </KeyboardAvoidingView>
+      {inTab && foot}
     </SafeAreaView>
   );
 }

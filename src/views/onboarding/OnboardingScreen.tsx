@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 import { useAppDispatch } from '../../store/hooks';
 import { dogNamed, onboardingFinished } from '../../store/settings';
@@ -11,11 +11,10 @@ import { ProgressBar } from '../components/ProgressBar';
 import { Screen } from '../components/Screen';
 import { Scroll } from '../components/Scroll';
 import { useRoom } from '../hooks/useRoom';
-import { space, themedStyles } from '../theme';
+import { space } from '../theme';
 import { ADVICE } from './advice';
 
 export function OnboardingScreen() {
-  const styles = useStyles();
   const dispatch = useAppDispatch();
   const { short } = useRoom();
   const carousel = useRef<CarouselRef>(null);
@@ -79,7 +78,7 @@ export function OnboardingScreen() {
   );
 }
 
-const useStyles = themedStyles(() => ({
+const styles = StyleSheet.create({
   progress: { padding: space.l },
   carousel: { flex: 1 },
-}));
+});
