@@ -45,6 +45,9 @@ export function toneName(tone: Tone) {
 
 export const soundsSame = (a: Tone, b: Tone) => toneName(a) === toneName(b);
 
+export const isAmong = (tones: Tone[], tone: Tone) =>
+  tones.some(each => soundsSame(each, tone));
+
 const WEAK_ABOVE_HZ = 18_000;
 
 /** What to know about a very high tone, given the phone's output rate. */

@@ -5,7 +5,7 @@ import {
   signalSamples,
   whistleLoop,
 } from '../../utils/synthesis/whistle';
-import type { Tone } from '../../utils/tone';
+import { DEFAULT_TONE, type Tone } from '../../utils/tone';
 import { type Clip, Output, type Voice } from './output';
 
 /** The owner may not hear a tone that the dog does, so every tone ends. */
@@ -26,7 +26,7 @@ export class SoundEngine {
   private readonly signalClips = new WeakMap<Signal, Clip>();
   private readonly listeners = new Set<() => void>();
   private cap = 0;
-  private tone: Tone | undefined;
+  private tone = DEFAULT_TONE;
   private ready: { tone: Tone; clip: Clip } | undefined;
   private whistle: Voice | undefined;
   private whistleQuietAt = 0;
@@ -101,10 +101,7 @@ export class SoundEngine {
   }
 
   startTone() {
-    const { tone } = this;
-    if (tone) {
-      this.startWhistle(() => this.toneClip(this.tone ?? tone));
-    }
+    this.startWhistle(() => this.toneClip());
   }
 
   /** Fades the whistle out, and forgets a press that has not sounded yet. */
@@ -169,7 +166,8 @@ export class SoundEngine {
     }
   }
 
-  private toneClip(tone: Tone) {
+  private toneClip() {
+    const { tone } = this;
     if (this.ready?.tone !== tone) {
       const { samples, loopStart } = whistleLoop(tone, this.output.rate);
       this.ready = { tone, clip: this.output.clip(samples, loopStart) };
@@ -179,10 +177,10 @@ export class SoundEngine {
 
   private retune() {
     this.retuneTimer = undefined;
-    if (!this.tone || this.ready?.tone === this.tone) {
+    if (this.ready?.tone === this.tone) {
       return;
     }
-    const clip = this.toneClip(this.tone);
+    const clip = this.toneClip();
     this.retuneTimer = setTimeout(() => this.retune(), RETUNE_EVERY_MS);
 
     const old = this.whistle;

@@ -40,12 +40,14 @@ export const repsOnStep = ({ reps, index }: Session) => reps[index] ?? 0;
 
 export const isPaused = ({ runningSince }: Session) => runningSince === null;
 
+export const hasRested = ({ rested, index }: Session) => rested.includes(index);
+
 const trainingMs = ({ bankedMs, runningSince }: Session, now: number) =>
   bankedMs + Math.max(0, now - (runningSince ?? now));
 
 export function restLeftMs(session: Session, now: number) {
   const step = stepOf(session);
-  if (step.kind !== 'pause' || session.rested.includes(session.index)) {
+  if (step.kind !== 'pause' || hasRested(session)) {
     return 0;
   }
   const spent = trainingMs(session, now) - session.stepOpenedMs;

@@ -1,6 +1,7 @@
 import type { Signal } from '../../utils/synthesis/whistle';
 import {
   DEFAULT_TONE,
+  isAmong,
   soundsSame,
   type Tone,
   toneName,
@@ -47,9 +48,7 @@ export function toneChoices(favorites: Tone[]) {
     tone: favorite,
     favorite: true,
   }));
-  const others = PRESETS.filter(
-    preset => !favorites.some(favorite => soundsSame(preset.tone, favorite)),
-  );
+  const others = PRESETS.filter(preset => !isAmong(favorites, preset.tone));
   return [
     ...starred,
     ...others.map(preset => ({ ...preset, favorite: false })),

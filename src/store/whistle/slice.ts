@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { DEFAULT_TONE, soundsSame, type Tone } from '../../utils/tone';
+import { DEFAULT_TONE, isAmong, soundsSame, type Tone } from '../../utils/tone';
 import { allDataDeleted } from '../events';
 import type { Whistle } from '../schema';
 
@@ -12,7 +12,7 @@ const initialState: Whistle = {
 };
 
 export const isFavorite = ({ tone, favorites }: Whistle) =>
-  favorites.some(favorite => soundsSame(favorite, tone));
+  isAmong(favorites, tone);
 
 export const hasNoRoomForFavorite = (whistle: Whistle) =>
   !isFavorite(whistle) && whistle.favorites.length >= MOST_FAVORITES;

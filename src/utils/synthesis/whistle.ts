@@ -26,8 +26,8 @@ function fadeIn(samples: Samples, rate: number) {
 }
 
 function fadeBothEnds(samples: Samples, rate: number) {
-  fadeIn(samples, rate);
   risingFade(rate).forEach((gain, frame) => {
+    samples[frame]! *= gain;
     samples[samples.length - 1 - frame]! *= gain;
   });
 }

@@ -36,7 +36,7 @@ export function Button({
       style={[
         styles.button,
         { minHeight, backgroundColor: fill && colors[fill] },
-        iconOnly ? { minWidth: minHeight } : styles.padded,
+        !iconOnly && styles.padded,
         rest.disabled && styles.disabled,
         style,
       ]}

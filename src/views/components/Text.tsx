@@ -5,9 +5,9 @@ import { type Color, typeScale, useColors } from '../theme';
 type Variant = keyof typeof typeScale;
 
 /** Sizes are scaled here, so that a phone and a browser lay out alike. */
-export function useTypeStyle(variant: Variant, mostGrowth = Infinity) {
+export function useTypeStyle(variant: Variant) {
   const { size, leading, weight, growth } = typeScale[variant];
-  const fontSize = size * Math.min(useTextScale(), growth, mostGrowth);
+  const fontSize = size * Math.min(useTextScale(), growth);
   return {
     fontSize,
     lineHeight: Math.round(fontSize * leading),

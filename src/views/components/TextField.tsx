@@ -1,7 +1,20 @@
+import type { ComponentProps } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { radius, space, themedStyles, TOUCH_TARGET, useColors } from '../theme';
 import { Column } from './Layout';
 import { Text, useTypeStyle } from './Text';
+
+export function FieldProblem(props: ComponentProps<typeof Text>) {
+  return (
+    <Text
+      role="alert"
+      aria-live="polite"
+      variant="small"
+      color="danger"
+      {...props}
+    />
+  );
+}
 
 type Props = TextInputProps & { label: string; problem?: string };
 
@@ -24,11 +37,7 @@ export function TextField({ label, problem, ...rest }: Props) {
         ]}
         {...rest}
       />
-      {problem && (
-        <Text role="alert" aria-live="polite" variant="small" color="danger">
-          {problem}
-        </Text>
-      )}
+      {problem && <FieldProblem>{problem}</FieldProblem>}
     </Column>
   );
 }

@@ -2,7 +2,11 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
 import { useReducedMotion } from 'react-native-reanimated';
-import { restLeftMs, type Session } from '../../store/training/session';
+import {
+  hasRested,
+  restLeftMs,
+  type Session,
+} from '../../store/training/session';
 import { minutesAndSeconds } from '../../utils/dateText';
 import { countOf } from '../../utils/text';
 import { Text } from '../components/Text';
@@ -33,7 +37,7 @@ export function Countdown({ session, seconds, size, onEnd }: Props) {
   });
 
   useEffect(() => {
-    if (session.rested.includes(session.index)) {
+    if (hasRested(session)) {
       return;
     }
     const timer = setInterval(() => {

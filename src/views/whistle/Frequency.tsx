@@ -1,8 +1,9 @@
 import { TextInput } from 'react-native';
 import { Column } from '../components/Layout';
-import { Text, useTypeStyle } from '../components/Text';
+import { Text } from '../components/Text';
+import { FieldProblem } from '../components/TextField';
 import { useRoom } from '../hooks/useRoom';
-import { themedStyles, TOUCH_TARGET } from '../theme';
+import { themedStyles, TOUCH_TARGET, typeScale } from '../theme';
 import { Dial } from './Dial';
 import type { FrequencyProps } from './frequencyControl';
 import { FrequencySlider } from './FrequencySlider';
@@ -15,14 +16,14 @@ export function Frequency(frequency: FrequencyProps) {
     frequency.hz,
     frequency.onChange,
   );
-  const { fontSize, fontWeight } = useTypeStyle('title', 1);
+
   return (
     <Column>
       <Dial size={useRoom().short ? 200 : 232} {...frequency}>
         <TextInput
           aria-label="Frequency in hertz"
           allowFontScaling={false}
-          style={[styles.input, { fontSize, fontWeight }]}
+          style={styles.input}
           {...inputProps}
         />
         <Text aria-hidden variant="caption" color="muted" center>
@@ -30,16 +31,9 @@ export function Frequency(frequency: FrequencyProps) {
         </Text>
       </Dial>
       {hint && (
-        <Text
-          testID="frequency-hint"
-          role="alert"
-          aria-live="polite"
-          variant="small"
-          color="danger"
-          center
-        >
+        <FieldProblem testID="frequency-hint" center>
           {hint}
-        </Text>
+        </FieldProblem>
       )}
       <FrequencySlider label="Frequency" {...frequency} />
     </Column>
@@ -51,6 +45,9 @@ const useStyles = themedStyles(colors => ({
     width: '100%',
     height: TOUCH_TARGET,
     padding: 0,
+    // It does not follow the text size: it must fit the dial's hub.
+    fontSize: typeScale.title.size,
+    fontWeight: typeScale.title.weight,
     textAlign: 'center',
     color: colors.text,
     borderBottomWidth: 1,
